@@ -1,0 +1,45 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { I18nextProvider } from 'react-i18next';
+import { StatusBar } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from 'react-native-safe-area-context';
+import { Toaster } from 'src/components/common';
+import { useChosenTheme } from 'src/hooks/useChosenTheme';
+import { useLocalQueryClient } from 'src/hooks/useLocalQueryClient';
+import { PlatformContext } from 'src/hooks/usePlatform';
+import { translatorFor } from 'src/i18n';
+import Routes from 'src/routes';
+import { ThemeContext } from 'src/theme';
+import type { Platform } from 'src/types/platform';
+
+const ThemedRoutes = () => {
+  const theme = useChosenTheme();
+  return (
+    <ThemeContext value={theme}>
+      <I18nextProvider i18n={translatorFor(theme.language)}>
+        <StatusBar
+          barStyle={theme.mode === 'dark' ? 'light-content' : 'dark-content'}
+        />
+        <Routes />
+        <Toaster />
+      </I18nextProvider>
+    </ThemeContext>
+  );
+};
+
+const App = ({ platform }: { platform: Platform }) => (
+  <GestureHandlerRootView>
+    <PlatformContext value={platform}>
+      <QueryClientProvider client={useLocalQueryClient(platform.lifecycle)}>
+        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+          <ThemedRoutes />
+        </SafeAreaProvider>
+      </QueryClientProvider>
+    </PlatformContext>
+  </GestureHandlerRootView>
+);
+
+export default App;

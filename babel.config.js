@@ -1,0 +1,13 @@
+module.exports = {
+  presets: ['module:@react-native/babel-preset'],
+  plugins: [
+    ['module-resolver', { alias: { src: './src' } }],
+    'react-native-worklets/plugin',
+  ],
+  env: {
+    // Jest runs CommonJS, where import() is not available.
+    test: {
+      plugins: ['@babel/plugin-transform-dynamic-import'],
+    },
+  },
+};

@@ -1,0 +1,21 @@
+const { defineConfig } = require('@playwright/test');
+const { launchOptions, PHONE } = require('./chromium');
+
+const port = Number(process.env.PREVIEW_PORT ?? 4173);
+const baseURL = `http://127.0.0.1:${port}/`;
+
+module.exports = defineConfig({
+  testDir: '.',
+  outputDir: '../test-results',
+  reporter: 'list',
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  workers: 2,
+  use: { ...PHONE, baseURL, launchOptions },
+  webServer: {
+    command: `npm run build:preview && npx vite preview --config preview/vite.config.mts --port ${port} --strictPort`,
+    cwd: '..',
+    url: baseURL,
+    timeout: 300_000,
+  },
+});

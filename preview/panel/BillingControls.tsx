@@ -1,0 +1,5 @@
+import type { StandIns } from '../platform';
+
+const BillingControls = (_props: { standIns: StandIns }) => null;
+
+export default BillingControls;

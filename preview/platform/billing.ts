@@ -1,0 +1,3 @@
+import { createLocalBilling } from 'src/services/billing/localBilling';
+
+export const createBillingStandIn = () => ({ port: createLocalBilling() });

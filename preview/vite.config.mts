@@ -1,0 +1,68 @@
+import react from '@vitejs/plugin-react';
+import { fileURLToPath } from 'node:url';
+import { defineConfig, normalizePath, type Plugin } from 'vite';
+import { nativeSources } from './server/nativeSources.mts';
+
+const here = (path: string): string =>
+  normalizePath(fileURLToPath(new URL(path, import.meta.url)));
+
+const APP_FOLDER = here('../src/');
+const extensions = [
+  '.web.tsx',
+  '.web.ts',
+  '.web.js',
+  '.tsx',
+  '.ts',
+  '.mjs',
+  '.js',
+  '.json',
+];
+
+/** The app's own imports of React Native go through a twin that adds text scaling. */
+const textScaling: Plugin = {
+  name: 'text-scaling',
+  enforce: 'pre',
+  resolveId: (source, importer) =>
+    source === 'react-native-web' && importer?.startsWith(APP_FOLDER)
+      ? here('web/reactNative.tsx')
+      : null,
+};
+
+export default defineConfig(({ mode }) => {
+  const define = {
+    global: 'globalThis',
+    __DEV__: String(mode !== 'production'),
+  };
+  return {
+    root: here('.'),
+    base: './',
+    cacheDir: here('../.cache/vite'),
+    define,
+    plugins: [textScaling, nativeSources(APP_FOLDER), react()],
+    resolve: {
+      extensions,
+      alias: [
+        { find: /^react-native$/, replacement: 'react-native-web' },
+        {
+          find: /^react-native-linear-gradient$/,
+          replacement: here('web/LinearGradient.tsx'),
+        },
+        { find: /^src\//, replacement: APP_FOLDER },
+      ],
+    },
+    optimizeDeps: {
+      rolldownOptions: {
+        resolve: { extensions },
+        transform: { define },
+        plugins: [nativeSources(APP_FOLDER)],
+      },
+    },
+    server: { host: '127.0.0.1' },
+    preview: { host: '127.0.0.1' },
+    build: {
+      outDir: here('../dist'),
+      emptyOutDir: true,
+      chunkSizeWarningLimit: 2000,
+    },
+  };
+});

@@ -1,0 +1,3 @@
+import type { StorageHost } from '../platform/storage';
+
+export const browserStorageHost: StorageHost = {};

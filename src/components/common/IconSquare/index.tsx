@@ -1,0 +1,43 @@
+import { View } from 'react-native';
+import { sheetHook, useTheme, type HueName } from 'src/theme';
+import Icon, { type IconName } from '../Icon';
+
+interface Props {
+  name: IconName;
+  hue?: HueName;
+  size?: number;
+  /** For backgrounds that are already tinted. */
+  filled?: boolean;
+}
+
+const IconSquare = ({
+  name,
+  hue = 'accent',
+  size = 40,
+  filled = false,
+}: Props) => {
+  const { fill, wash } = useTheme().colors.hues[hue];
+  return (
+    <View
+      style={[
+        useStyles().square,
+        { width: size, height: size, backgroundColor: filled ? fill : wash },
+      ]}>
+      <Icon
+        name={name}
+        size={Math.round(size * 0.45)}
+        ink={filled ? 'onFill' : hue}
+      />
+    </View>
+  );
+};
+
+const useStyles = sheetHook(({ radius }) => ({
+  square: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.icon,
+  },
+}));
+
+export default IconSquare;

@@ -1,0 +1,72 @@
+import { useEffect, useRef, type ReactNode } from 'react';
+import { View } from 'react-native';
+import ActionSheet, {
+  ScrollView,
+  type ActionSheetRef,
+} from 'react-native-actions-sheet';
+import { useReducedMotion } from 'react-native-reanimated';
+import { useWording } from 'src/hooks/useWording';
+import { gap, sheetHook, useTheme } from 'src/theme';
+import RoundButton from '../RoundButton';
+import Typography from '../Typography';
+
+interface Props {
+  title: string;
+  /** Called on Back, the close button and the backdrop. The owner then unmounts the sheet. */
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** A bottom sheet that is open for as long as it is mounted. */
+const Sheet = ({ title, onClose, children }: Props) => {
+  const styles = useStyles();
+  const { t } = useWording();
+  const { colors } = useTheme();
+  const sheet = useRef<ActionSheetRef>(null);
+  useEffect(() => sheet.current?.show(), []);
+  return (
+    <ActionSheet
+      ref={sheet}
+      animated={!useReducedMotion()}
+      onClose={onClose}
+      overlayColor={colors.backdrop}
+      defaultOverlayOpacity={1}
+      containerStyle={styles.sheet}>
+      <View style={styles.header}>
+        <Typography role="heading" variant="title" style={styles.title}>
+          {title}
+        </Typography>
+        <RoundButton
+          icon="xmark"
+          label={t('common.close')}
+          onPress={() => sheet.current?.hide()}
+        />
+      </View>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}>
+        {children}
+      </ScrollView>
+    </ActionSheet>
+  );
+};
+
+const useStyles = sheetHook(({ colors, radius }) => ({
+  sheet: {
+    maxWidth: 640,
+    borderTopLeftRadius: radius.hero,
+    borderTopRightRadius: radius.hero,
+    backgroundColor: colors.raised,
+  },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingTop: gap.medium,
+    paddingLeft: gap.wide,
+    paddingRight: gap.small,
+  },
+  title: { flex: 1 },
+  content: { gap: gap.medium, padding: gap.wide, paddingTop: gap.small },
+}));
+
+export default Sheet;

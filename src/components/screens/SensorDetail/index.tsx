@@ -1,0 +1,10 @@
+import { Page } from 'src/components/common';
+import { useWording } from 'src/hooks/useWording';
+
+const SensorDetail = () => (
+  <Page kind="detail" title={useWording().t('common.settings')}>
+    {null}
+  </Page>
+);
+
+export default SensorDetail;

@@ -1,0 +1,31 @@
+export const common = {
+  appName: 'Device Sensor Inspector',
+  tabs: {
+    Device: 'Device',
+    Apps: 'Apps',
+    Sensors: 'Sensors',
+    Measure: 'Measure',
+    Records: 'Records',
+  },
+  settings: 'Settings',
+  back: 'Back',
+  close: 'Close',
+  cancel: 'Cancel',
+  retry: 'Try again',
+  loading: 'Loading',
+  unavailable: 'Unavailable',
+  yes: 'Yes',
+  no: 'No',
+  copy: 'Copy',
+  crashed: {
+    title: 'This screen ran into a problem',
+    hint: 'Your settings and saved records are safe.',
+  },
+  duration: {
+    days: '{{amount}}\u00A0d',
+    hours: '{{amount}}\u00A0h',
+    minutes: '{{amount}}\u00A0min',
+    seconds: '{{amount}}\u00A0s',
+    milliseconds: '{{amount}}\u00A0ms',
+  },
+};

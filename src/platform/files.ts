@@ -1,0 +1,3 @@
+import type { FilesPort } from 'src/types/storage';
+
+export const files: FilesPort = {};

@@ -1,0 +1,45 @@
+import Clipboard from '@react-native-clipboard/clipboard';
+import { AppState } from 'react-native';
+import DeviceInfo from 'react-native-device-info';
+import { createMMKV } from 'react-native-mmkv';
+import { createLocalBilling } from 'src/services/billing/localBilling';
+import type { Platform } from 'src/types/platform';
+import { device } from './device';
+import { files } from './files';
+import { sensors } from './sensors';
+import { sharing } from './sharing';
+import DeviceBridge from './specs/NativeDeviceBridge';
+import { sql } from './sql';
+
+const settings = createMMKV({ id: 'settings' });
+
+export const androidPlatform: Platform = {
+  app: {
+    packageName: DeviceInfo.getBundleId(),
+    version: DeviceInfo.getVersion(),
+  },
+  device,
+  apps: DeviceBridge,
+  sensors,
+  sql,
+  files,
+  sharing,
+  billing: createLocalBilling(),
+  keyValue: {
+    get: key => settings.getString(key) ?? null,
+    set: (key, value) => settings.set(key, value),
+    remove: key => settings.remove(key),
+  },
+  clipboard: { copy: text => Clipboard.setString(text) },
+  lifecycle: {
+    isForeground: () => AppState.currentState !== 'background',
+    onChange: listener => {
+      const subscription = AppState.addEventListener('change', state =>
+        listener(state !== 'background'),
+      );
+      return () => subscription.remove();
+    },
+  },
+  clock: { now: () => Date.now() },
+  getSystemLanguage: () => DeviceBridge.getSystemLanguage(),
+};

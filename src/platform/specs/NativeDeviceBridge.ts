@@ -1,0 +1,44 @@
+import { TurboModuleRegistry, type TurboModule } from 'react-native';
+import type { RawApp, RawUsage } from 'src/types/apps';
+import type {
+  RawBattery,
+  RawBuild,
+  RawDisplay,
+  RawFiles,
+  RawGraphics,
+  RawMemory,
+  RawStatus,
+  RawStorage,
+  RawSystem,
+} from 'src/types/readings';
+import type { RawSensor } from 'src/types/sensors';
+
+// Codegen does not look inside a Promise, so results may use the app's own types.
+export interface Spec extends TurboModule {
+  getSystemLanguage(): string;
+
+  /** The Build fields that react-native-device-info lacks. */
+  getBuildExtras(): Promise<RawBuild>;
+  getSystem(): Promise<RawSystem>;
+  getGraphics(): Promise<RawGraphics>;
+  getProcessor(): Promise<RawFiles>;
+  getCoreClocks(): Promise<RawFiles>;
+  getStatus(): Promise<RawStatus>;
+  getDisplay(): Promise<RawDisplay>;
+  getMemory(): Promise<RawMemory>;
+  getStorage(): Promise<RawStorage>;
+  getBattery(): Promise<RawBattery>;
+
+  listApps(): Promise<RawApp[]>;
+  getApp(packageName: string): Promise<RawApp | null>;
+  getAppIcon(packageName: string): Promise<string | null>;
+  hasUsageAccess(): Promise<boolean>;
+  getUsage(eventsFromMs: number, nowMs: number): Promise<RawUsage | null>;
+  launchApp(packageName: string): Promise<boolean>;
+  openAppSettings(packageName: string): Promise<boolean>;
+  openUsageSettings(): Promise<boolean>;
+
+  listSensors(): Promise<RawSensor[]>;
+}
+
+export default TurboModuleRegistry.getEnforcing<Spec>('DeviceBridge');

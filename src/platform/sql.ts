@@ -1,0 +1,3 @@
+import type { SqlPort } from 'src/types/storage';
+
+export const sql: SqlPort = {};

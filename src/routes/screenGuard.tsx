@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { ErrorBoundary, type FallbackProps } from 'react-error-boundary';
+import { View } from 'react-native';
+import { EmptyState } from 'src/components/common';
+import { useWording } from 'src/hooks/useWording';
+import { gap, sheetHook } from 'src/theme';
+
+const Crashed = ({ resetErrorBoundary }: FallbackProps) => {
+  const { t } = useWording();
+  return (
+    <View style={useStyles().page}>
+      <EmptyState
+        failed
+        icon="triangle-exclamation"
+        title={t('common.crashed.title')}
+        hint={t('common.crashed.hint')}
+        action={{
+          label: t('common.retry'),
+          onPress: () => resetErrorBoundary(),
+        }}
+      />
+    </View>
+  );
+};
+
+/** A screen that throws takes neither the other screens nor a running measurement with it. */
+export const guardScreen = ({ children }: { children: ReactElement }) => (
+  <ErrorBoundary FallbackComponent={Crashed}>{children}</ErrorBoundary>
+);
+
+const useStyles = sheetHook(() => ({
+  page: { flex: 1, justifyContent: 'center', padding: gap.large },
+}));

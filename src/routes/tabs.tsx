@@ -1,0 +1,28 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import Device from 'src/components/screens/Device';
+import type { TabParams } from 'src/types/navigation';
+import { lazyScreen } from './lazyScreen';
+import { guardScreen } from './screenGuard';
+import { renderTabBar } from './tabBar';
+
+const Apps = lazyScreen(() => import('src/components/screens/Apps'));
+const Sensors = lazyScreen(() => import('src/components/screens/Sensors'));
+const Measure = lazyScreen(() => import('src/components/screens/Measure'));
+const Records = lazyScreen(() => import('src/components/screens/Records'));
+
+const Tab = createBottomTabNavigator<TabParams>();
+
+const Tabs = () => (
+  <Tab.Navigator
+    tabBar={renderTabBar}
+    screenLayout={guardScreen}
+    screenOptions={{ headerShown: false }}>
+    <Tab.Screen name="Device" component={Device} />
+    <Tab.Screen name="Apps" component={Apps} />
+    <Tab.Screen name="Sensors" component={Sensors} />
+    <Tab.Screen name="Measure" component={Measure} />
+    <Tab.Screen name="Records" component={Records} />
+  </Tab.Navigator>
+);
+
+export default Tabs;

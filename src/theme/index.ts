@@ -1,0 +1,5 @@
+export { buildTheme, type Theme } from './buildTheme';
+export { sheetHook, ThemeContext, useTheme } from './context';
+export { swatchOf, type HueName, type Ink } from './palette';
+export * from './scales';
+export type { TypeRole } from './typeScale';

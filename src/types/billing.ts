@@ -1,0 +1,9 @@
+export interface Entitlement {
+  adsRemoved: boolean;
+}
+
+export interface Billing {
+  getProduct(): Promise<Entitlement>;
+  buy(): Promise<Entitlement>;
+  restore(): Promise<Entitlement>;
+}

@@ -1,0 +1,2 @@
+export type Category =
+  'os' | 'device' | 'display' | 'memory' | 'storage' | 'battery';

@@ -1,0 +1,81 @@
+export type RecordMode = 'single' | 'live';
+
+export interface Axis {
+  /** A stable ASCII name such as "x" or "bias_x". */
+  name: string;
+  /** Empty for a value without a unit. */
+  unit: string;
+}
+
+/** A sensor as a record keeps it, so that the record outlives an OS update. */
+export interface RecordedSensor {
+  id: string;
+  type: number;
+  /** The English type name, whatever the app's language. */
+  typeName: string;
+  name: string;
+  vendor: string;
+  wakeUp: boolean;
+  axes: Axis[];
+}
+
+/** Offsets from the start between which nothing was measured. */
+export interface Pause {
+  fromMs: number;
+  toMs: number;
+}
+
+export interface MeasurementRecord {
+  id: string;
+  name: string;
+  mode: RecordMode;
+  startedAt: number;
+  endedAt: number;
+  durationMs: number;
+  requestedIntervalMs: number;
+  sensors: RecordedSensor[];
+  sampleCount: number;
+  pauses: Pause[];
+}
+
+export type NewDraft = Pick<
+  MeasurementRecord,
+  'id' | 'name' | 'mode' | 'startedAt' | 'requestedIntervalMs' | 'sensors'
+>;
+
+/** Consecutive samples of one sensor. */
+export interface SampleBlock {
+  /** The sensor's position in the record. */
+  sensorIndex: number;
+  /** Whole milliseconds from the start; never decreasing. */
+  tMs: number[];
+  /** One value per axis for each sample in turn; NaN where there is none. */
+  values: number[];
+}
+
+export interface DraftProgress {
+  blocks: SampleBlock[];
+  durationMs: number;
+  pauses: Pause[];
+}
+
+/** All samples of one sensor, with one array per axis. */
+export interface SensorSeries {
+  tMs: Int32Array;
+  axes: Float32Array[];
+}
+
+/** What a run needs of storage. Each call is one transaction. */
+export interface DraftStore {
+  createDraft(draft: NewDraft): Promise<void>;
+  appendToDraft(id: string, progress: DraftProgress): Promise<void>;
+  /** The oldest record that was neither saved nor discarded. */
+  findDraft(): Promise<MeasurementRecord | null>;
+  /** Saving a second time changes nothing. */
+  saveDraft(id: string, name: string): Promise<void>;
+  deleteRecords(ids: string[]): Promise<void>;
+  readSeries(
+    record: MeasurementRecord,
+    sensorIndex: number,
+  ): Promise<SensorSeries>;
+}

@@ -1,0 +1,7 @@
+export interface RawSensor {
+  name: string;
+}
+
+export interface SensorsPort {
+  listSensors(): Promise<RawSensor[]>;
+}

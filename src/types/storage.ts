@@ -1,0 +1,3 @@
+export interface SqlPort {}
+
+export interface FilesPort {}
