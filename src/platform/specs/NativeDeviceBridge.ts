@@ -1,4 +1,8 @@
-import { TurboModuleRegistry, type TurboModule } from 'react-native';
+import {
+  TurboModuleRegistry,
+  type CodegenTypes,
+  type TurboModule,
+} from 'react-native';
 import type { RawApp, RawUsage } from 'src/types/apps';
 import type {
   RawBattery,
@@ -12,6 +16,20 @@ import type {
   RawSystem,
 } from 'src/types/readings';
 import type { RawSensor } from 'src/types/sensors';
+
+// Codegen reads an event's type, and follows no import to find it.
+type SampleEvent = {
+  runId: string;
+  openedMs: number;
+  nowMs: number;
+  samples: {
+    sensorId: number;
+    tMs: number;
+    arrivedMs: number;
+    values: number[];
+  }[];
+  last: boolean;
+};
 
 // Codegen does not look inside a Promise, so results may use the app's own types.
 export interface Spec extends TurboModule {
@@ -39,6 +57,10 @@ export interface Spec extends TurboModule {
   openUsageSettings(): Promise<boolean>;
 
   listSensors(): Promise<RawSensor[]>;
+  openStream(runId: string): void;
+  subscribe(sensorId: number, intervalMs: number): Promise<boolean>;
+  unsubscribe(): void;
+  readonly onSamples: CodegenTypes.EventEmitter<SampleEvent>;
 }
 
 export default TurboModuleRegistry.getEnforcing<Spec>('DeviceBridge');
