@@ -79,3 +79,22 @@ export interface DraftStore {
     sensorIndex: number,
   ): Promise<SensorSeries>;
 }
+
+/** A row of the Records list. */
+export interface RecordSummary extends Pick<
+  MeasurementRecord,
+  'id' | 'name' | 'mode' | 'startedAt' | 'durationMs' | 'sampleCount'
+> {
+  sensorCount: number;
+}
+
+export interface RecordStore extends DraftStore {
+  /** Saved records, newest first. */
+  listRecords(): Promise<RecordSummary[]>;
+  findRecord(id: string): Promise<MeasurementRecord | null>;
+  renameRecord(id: string, name: string): Promise<void>;
+  /** Fires after a save, rename or delete. Returns the function that removes the listener. */
+  onChange(listener: () => void): () => void;
+}
+
+export type ExportFormat = 'xlsx' | 'csv';

@@ -1,3 +1,15 @@
-export interface SqlPort {}
+export type SqlValue = string | number | null;
 
-export interface FilesPort {}
+export interface SqlPort {
+  /** Runs one statement, opening the database if need be, and returns its rows. */
+  execute<Row>(statement: string, params?: SqlValue[]): Promise<Row[]>;
+}
+
+/** Paths are relative to the app's cache folder, the only one that can be shared from. */
+export interface FilesPort {
+  /** Makes an empty file and the folders above it. Returns the absolute path. */
+  create(path: string): Promise<string>;
+  append(path: string, base64: string): Promise<void>;
+  /** Removes a file or a whole folder. A missing one is no error. */
+  remove(path: string): Promise<void>;
+}

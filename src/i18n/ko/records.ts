@@ -1,3 +1,72 @@
 import type { records as english } from '../en/records';
 
-export const records: typeof english = {};
+export const records: typeof english = {
+  empty: '저장된 측정 기록이 없습니다.',
+  emptyHint: '측정한 뒤 저장하면 여기에 표시됩니다.',
+  goMeasure: '측정하러 가기',
+  loadFailed: '기록을 읽지 못했습니다',
+  loadFailedHint:
+    '변경된 내용은 없습니다. 저장 공간이 부족하면 공간을 확보해 주세요.',
+  newer: '더 새로운 버전의 앱이 필요합니다',
+  newerHint: '기록은 그대로 있습니다. 앱을 업데이트하면 열 수 있습니다.',
+  sensors_one: '센서 {{count}}개',
+  sensors_other: '센서 {{count}}개',
+  samples_one: '샘플 {{amount}}개',
+  samples_other: '샘플 {{amount}}개',
+  actionsFor: '{{name}} 메뉴',
+  name: {
+    label: '이름',
+    empty: '이름을 입력해 주세요.',
+    tooLong: '{{limit}}자 이하로 입력해 주세요.',
+  },
+  rename: {
+    action: '이름 변경',
+    title: '기록 이름 변경',
+    save: '저장',
+    failed:
+      '이름을 저장하지 못했습니다. 저장 공간을 확보한 뒤 다시 시도해 주세요.',
+    discardTitle: '입력한 이름을 버릴까요?',
+    discard: '버리기',
+    keepEditing: '계속 편집',
+  },
+  delete: {
+    action: '삭제',
+    title_one: '이 기록을 삭제할까요?',
+    title_other: '기록 {{amount}}개를 삭제할까요?',
+    named: '“{{name}}” 기록과 샘플이 삭제되며 되돌릴 수 없습니다.',
+    several: '샘플도 함께 삭제되며 되돌릴 수 없습니다.',
+    done_one: '기록을 삭제했습니다',
+    done_other: '기록 {{amount}}개를 삭제했습니다',
+    failed: '삭제하지 못했습니다. 기록은 그대로 있습니다.',
+  },
+  select: {
+    start: '기록 선택',
+    stop: '선택 취소',
+    chosen: '{{amount}}개 선택',
+    all: '전체 선택',
+    none: '전체 해제',
+    delete: '선택 항목 삭제',
+  },
+  detail: {
+    title: '기록',
+    gone: '이 기록은 더 이상 없습니다',
+    started: '시작 시각',
+    duration: '측정 시간',
+    interval: '요청 간격',
+    sampleCount: '샘플 수',
+    samplesFailed: '샘플을 읽지 못했습니다.',
+  },
+  noReading: '측정값 없음',
+  export: {
+    action: '내보내기',
+    title: '기록 내보내기',
+    xlsx: 'XLSX',
+    xlsxHint: '센서마다 시트가 하나씩 있는 통합 문서',
+    csv: 'CSV',
+    csvHint: '모든 측정값을 담은 하나의 표',
+    writing: '{{format}} 파일 만드는 중',
+    failed: '내보내기에 실패했습니다',
+    failedHint: '저장 공간이 충분한지 확인한 뒤 다시 시도해 주세요.',
+    shareFailed: '공유 창을 열지 못했습니다',
+  },
+};
