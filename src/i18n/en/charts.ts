@@ -1,1 +1,16 @@
-export const charts = {};
+export const charts = {
+  live: '{{name}} graph of the last 30 seconds.',
+  record: '{{name}} graph from {{from}} to {{to}}.',
+  scale: 'The scale runs from {{low}} to {{high}}.',
+  meanInterval: 'Mean interval: {{interval}}',
+  now: 'Now',
+  silent: 'No readings in the last 30 seconds',
+  empty: 'No readings in this period',
+  allHidden: 'Tap a name above to show its line',
+  showLine: 'Show {{label}}',
+  earlier: 'Earlier',
+  later: 'Later',
+  zoomIn: 'Zoom in',
+  zoomOut: 'Zoom out',
+  showAll: 'Reset zoom',
+};
