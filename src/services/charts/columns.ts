@@ -2,13 +2,12 @@ import { findExtremes, type Pyramid } from './pyramid';
 import { firstFrom, type ChartSamples } from './samples';
 import type { TimeSpan } from './viewport';
 
-/** Consecutive samples that are drawn in one column of the plot. */
-export interface Column {
-  start: number;
-  end: number;
-  followsPause: boolean;
-  /** Empty columns lie between this one and the one before. */
-  followsSilence: boolean;
+/** Runs of consecutive samples, each drawn in one column of the plot. */
+export interface Columns {
+  /** Where each run starts, and where the last one ends. */
+  bounds: number[];
+  /** What lies between each run and the one before; a silence is an empty column. */
+  gaps: ('none' | 'silence' | 'pause')[];
 }
 
 /** Also takes the sample beyond each edge, so that the line reaches that edge. */
@@ -16,31 +15,35 @@ export const splitIntoColumns = (
   { tMs, breaks }: ChartSamples,
   { fromMs, toMs }: TimeSpan,
   columnCount: number,
-): Column[] => {
+): Columns => {
   let start = firstFrom(tMs, fromMs);
   let last = firstFrom(tMs, Math.floor(toMs) + 1, start);
-  if (start === last && (start === 0 || last === tMs.length)) return [];
+  if (start === last && (start === 0 || last === tMs.length))
+    return { bounds: [], gaps: [] };
   if (start > 0 && !breaks.includes(start)) start -= 1;
   if (last < tMs.length && !breaks.includes(last)) last += 1;
 
   const columnMs = (toMs - fromMs) / columnCount;
-  const breaksAhead = breaks.filter(at => at > start).reverse();
-  const columns: Column[] = [];
+  const breaksAhead = breaks.filter(at => at > start && at < last).reverse();
+  const bounds = [start];
+  const gaps: Columns['gaps'] = [];
+  const { floor } = Math;
   let nextBreak = breaksAhead.pop() ?? last;
   let previousSlot = -Infinity;
-  while (start < last) {
-    const followsPause = start === nextBreak;
-    if (followsPause) nextBreak = breaksAhead.pop() ?? last;
+  for (let column = 0; start < last; column++) {
     // Slots are fixed in time, so a line keeps its shape as it scrolls.
-    const slot = Math.floor(tMs[start]! / columnMs);
-    const slotEnd = firstFrom(tMs, (slot + 1) * columnMs, start + 1);
-    const end = Math.min(slotEnd, nextBreak, last);
-    const followsSilence = slot > previousSlot + 1;
-    columns.push({ start, end, followsPause, followsSilence });
+    const slot = floor(tMs[start]! / columnMs);
+    gaps[column] = slot > previousSlot + 1 ? 'silence' : 'none';
+    if (start === nextBreak) {
+      gaps[column] = 'pause';
+      nextBreak = breaksAhead.pop() ?? last;
+    }
+    start = firstFrom(tMs, (slot + 1) * columnMs, start + 1);
+    if (start > nextBreak) start = nextBreak;
+    bounds[column + 1] = start;
     previousSlot = slot;
-    start = end;
   }
-  return columns;
+  return { bounds, gaps };
 };
 
 /** The samples of one axis that are worth drawing. */
@@ -54,29 +57,31 @@ export interface Trace {
 /** Keeps each column's lowest and highest sample, so that no spike is lost. */
 export const traceAxis = (
   values: Float32Array,
-  pyramid: Pyramid,
-  columns: Column[],
+  { bounds, gaps }: Columns,
+  pyramid?: Pyramid,
 ): Trace => {
-  const { isFinite } = Number;
+  const extremes = findExtremes(values, bounds, pyramid);
   const lines: number[][] = [];
   let line: number[] = [];
   let lastAt = -1;
   let low = Infinity;
   let high = -Infinity;
 
-  for (let index = 0; index < columns.length; index++) {
-    const { start, end, followsPause, followsSilence } = columns[index]!;
-    const found = findExtremes(values, pyramid, start, end);
-    const { lowAt, highAt } = found;
+  for (let column = 0, count = gaps.length; column < count; column++) {
+    const lowAt = extremes[column * 2]!;
+    const highAt = extremes[column * 2 + 1]!;
     if (lowAt < 0) continue;
-    if (found.low < low) low = found.low;
-    if (found.high > high) high = found.high;
+    if (values[lowAt]! < low) low = values[lowAt]!;
+    if (values[highAt]! > high) high = values[highAt]!;
 
-    const joined = isFinite(values[start - 1]) && isFinite(values[start]);
-    if (lastAt < 0 || followsPause || !joined) {
+    const start = bounds[column]!;
+    const gap = gaps[column];
+    // Zero unless one of the two is not finite, and far quicker than asking.
+    const hole = lastAt < 0 || (values[start - 1]! - values[start]!) * 0 !== 0;
+    if (hole || gap === 'pause') {
       line = [];
       lines.push(line);
-    } else if (followsSilence) {
+    } else if (gap === 'silence') {
       // A long stroke must run between the samples on either side of the silence.
       if (lastAt < start - 1) line.push(start - 1);
       line.push(start);
@@ -84,8 +89,8 @@ export const traceAxis = (
     }
     const earlier = lowAt < highAt ? lowAt : highAt;
     const later = lowAt < highAt ? highAt : lowAt;
-    if (earlier > lastAt) line.push(earlier);
-    if (later > earlier) line.push(later);
+    if (earlier > lastAt && later > earlier) line.push(earlier, later);
+    else if (later > lastAt) line.push(later);
     lastAt = later;
   }
   return { lines, low, high };

@@ -4,11 +4,14 @@ import type { ChartSamples } from './samples';
 import { valueTicks, type Tick } from './ticks';
 import type { TimeSpan } from './viewport';
 
-/** Paths use whole numbers, which print fastest, in units finer than a pixel. */
+/** Paths use whole numbers, in units finer than a pixel. */
 export const UNITS_PER_DP = 4;
 
-/** About the width of the line: a narrower column would show nothing more. */
-const COLUMN_DP = 2;
+/** A record's columns are as wide as its line. Live ones are redrawn ten times a second. */
+export const COLUMN_DP = { record: 2, live: 3 };
+
+/** Printing numbers would otherwise take half of a frame. */
+const PRINTED = Array.from({ length: 4096 }, (_, units) => ` ${units}`);
 
 export interface PlotRequest {
   samples: ChartSamples;
@@ -19,6 +22,7 @@ export interface PlotRequest {
   span: TimeSpan;
   widthDp: number;
   heightDp: number;
+  columnDp: number;
 }
 
 export interface AxisPaths {
@@ -35,39 +39,44 @@ export interface Plot {
 }
 
 const pathsOf = (
-  { samples, span: { fromMs, toMs }, widthDp, heightDp }: PlotRequest,
+  { samples, span: { fromMs, toMs }, widthDp, heightDp, columnDp }: PlotRequest,
   axisIndex: number,
   trace: Trace,
   ticks: Tick[],
 ): AxisPaths => {
-  const { round } = Math;
   const { tMs } = samples;
   const values = samples.axes[axisIndex]!;
   const top = ticks[ticks.length - 1]!.value;
   const xScale = (widthDp * UNITS_PER_DP) / (toMs - fromMs);
   const yScale = (heightDp * UNITS_PER_DP) / (top - ticks[0]!.value);
+  const columnMs = ((toMs - fromMs) * columnDp) / widthDp;
 
+  const printed = PRINTED;
   const paths = { axisIndex, line: '', dots: '' };
   for (const line of trace.lines) {
-    const points = new Array<number>(line.length * 2);
-    for (let step = 0; step < line.length; step++) {
+    let path = 'M';
+    let point = '';
+    for (let step = 0, count = line.length; step < count; step++) {
       const at = line[step]!;
-      points[step * 2] = round((tMs[at]! - fromMs) * xScale);
-      points[step * 2 + 1] = round((top - values[at]!) * yScale);
+      const x = ((tMs[at]! - fromMs) * xScale + 0.5) | 0;
+      const y = ((top - values[at]!) * yScale + 0.5) | 0;
+      path += printed[x] ?? ` ${x}`;
+      path += printed[y] ?? ` ${y}`;
+      if (step === 0) point = path;
     }
-    if (line.length > 1) paths.line += `M${points.join(' ')}`;
-    if (points[points.length - 2]! - points[0]! < COLUMN_DP * UNITS_PER_DP) {
-      paths.dots += `M${points[0]} ${points[1]}h1`;
+    if (line.length > 1) paths.line += path;
+    if (tMs[line[line.length - 1]!]! - tMs[line[0]!]! < columnMs) {
+      paths.dots += `${point}h1`;
     }
   }
   return paths;
 };
 
 export const drawPlot = (request: PlotRequest): Plot => {
-  const { samples, pyramids, axisIndexes, span, widthDp } = request;
-  const columns = splitIntoColumns(samples, span, widthDp / COLUMN_DP);
+  const { samples, pyramids, axisIndexes, span, widthDp, columnDp } = request;
+  const columns = splitIntoColumns(samples, span, widthDp / columnDp);
   const traces = axisIndexes.map(axis =>
-    traceAxis(samples.axes[axis]!, pyramids?.[axis] ?? [], columns),
+    traceAxis(samples.axes[axis]!, columns, pyramids?.[axis]),
   );
   const low = Math.min(...traces.map(trace => trace.low));
   const high = Math.max(...traces.map(trace => trace.high));

@@ -1,90 +1,89 @@
-const FAN_OUT = 16;
+const FAN_OUT = 8;
 
-/**
- * Each level holds, for every block of the level below, the positions of its
- * lowest and highest sample. Without levels, a search reads every sample.
- */
-export type Pyramid = Int32Array[];
+/** The positions of the lowest and highest sample of each run in turn; -1 where none is finite. */
+export type Extremes = Int32Array;
 
-/** Positions are -1 where no value was finite. */
-export interface Extremes {
-  low: number;
-  high: number;
-  lowAt: number;
-  highAt: number;
-}
+/** Each level holds the extremes of blocks of the level below. */
+export type Pyramid = Extremes[];
 
-/** Widens `found` by a run of samples, or by a run of one level's blocks. */
-const scan = (
-  found: Extremes,
+/** Each run lies between two neighbouring `bounds`, which count samples or else `candidates`. */
+const pickExtremes = (
   values: Float32Array,
-  level: Int32Array | undefined,
-  start: number,
-  end: number,
-) => {
-  let { low, high, lowAt, highAt } = found;
-  const last = level ? end * 2 : end;
-  for (let entry = level ? start * 2 : start; entry < last; entry++) {
-    const at = level ? level[entry]! : entry;
-    const value = values[at]!;
-    if (value < low && value > -Infinity) {
-      low = value;
-      lowAt = at;
+  bounds: ArrayLike<number>,
+  candidates?: ArrayLike<number>,
+): Extremes => {
+  const runs = Math.max(0, bounds.length - 1);
+  const extremes = new Int32Array(runs * 2);
+  // Hermes looks a global up on every use.
+  const above = Infinity;
+  const below = -above;
+  let entry = bounds[0]!;
+  for (let run = 0; run < runs; run++) {
+    let low = above;
+    let high = below;
+    let lowAt = -1;
+    let highAt = -1;
+    for (const end = bounds[run + 1]!; entry < end; entry++) {
+      const at = candidates ? candidates[entry]! : entry;
+      const value = values[at]!;
+      if (value < low && value > below) {
+        low = value;
+        lowAt = at;
+      }
+      if (value > high && value < above) {
+        high = value;
+        highAt = at;
+      }
     }
-    if (value > high && value < Infinity) {
-      high = value;
-      highAt = at;
-    }
+    extremes[run * 2] = lowAt;
+    extremes[run * 2 + 1] = highAt;
   }
-  found.low = low;
-  found.high = high;
-  found.lowAt = lowAt;
-  found.highAt = highAt;
+  return extremes;
 };
-
-const nothingFound = (): Extremes => ({
-  low: Infinity,
-  high: -Infinity,
-  lowAt: -1,
-  highAt: -1,
-});
 
 export const buildPyramid = (values: Float32Array): Pyramid => {
   const pyramid: Pyramid = [];
   let blocks = Math.floor(values.length / FAN_OUT);
   for (; blocks > 0; blocks = Math.floor(blocks / FAN_OUT)) {
     const below = pyramid[pyramid.length - 1];
-    const level = new Int32Array(blocks * 2);
-    for (let block = 0; block < blocks; block++) {
-      const found = nothingFound();
-      scan(found, values, below, block * FAN_OUT, (block + 1) * FAN_OUT);
-      level[block * 2] = found.lowAt;
-      level[block * 2 + 1] = found.highAt;
-    }
-    pyramid.push(level);
+    const entries = below ? FAN_OUT * 2 : FAN_OUT;
+    const bounds = new Int32Array(blocks + 1).map((_, at) => at * entries);
+    pyramid.push(pickExtremes(values, bounds, below));
   }
   return pyramid;
 };
 
-export const findExtremes = (
-  values: Float32Array,
+/** Lists the ragged ends of a run at each level, leaving whole blocks to the next. */
+const addCandidates = (
+  candidates: number[],
   pyramid: Pyramid,
   start: number,
   end: number,
-): Extremes => {
-  const found = nothingFound();
-  let level: Int32Array | undefined;
-  // Reads the ragged ends at each level, and leaves whole blocks to the next.
-  for (let depth = 0; depth < pyramid.length; depth++) {
-    const firstBlock = Math.ceil(start / FAN_OUT);
-    const endBlock = Math.floor(end / FAN_OUT);
-    if (firstBlock >= endBlock) break;
-    scan(found, values, level, start, firstBlock * FAN_OUT);
-    scan(found, values, level, endBlock * FAN_OUT, end);
-    level = pyramid[depth];
-    start = firstBlock;
-    end = endBlock;
+) => {
+  let count = candidates.length;
+  for (let depth = 0; start < end; depth++) {
+    const level = depth > 0 ? pyramid[depth - 1] : undefined;
+    while (start < end && (start % FAN_OUT > 0 || end % FAN_OUT > 0)) {
+      const at = start % FAN_OUT > 0 ? start++ : --end;
+      candidates[count++] = level ? level[at * 2]! : at;
+      if (level) candidates[count++] = level[at * 2 + 1]!;
+    }
+    start /= FAN_OUT;
+    end /= FAN_OUT;
   }
-  scan(found, values, level, start, end);
-  return found;
+};
+
+/** Without a pyramid, every sample is read. */
+export const findExtremes = (
+  values: Float32Array,
+  bounds: number[],
+  pyramid?: Pyramid,
+): Extremes => {
+  if (!pyramid) return pickExtremes(values, bounds);
+  const candidates: number[] = [];
+  const candidateBounds = bounds.map((end, run) => {
+    if (run > 0) addCandidates(candidates, pyramid, bounds[run - 1]!, end);
+    return candidates.length;
+  });
+  return pickExtremes(values, candidateBounds, candidates);
 };

@@ -12,13 +12,14 @@ export const firstFrom = (
   start = 0,
 ): number => {
   // Gallops before it bisects, since the answer is usually close to `start`.
+  const count = tMs.length;
   let low = start;
   let high = start;
-  for (let leap = 2; high < tMs.length && tMs[high]! < fromMs; leap *= 2) {
+  for (let leap = 2; high < count && tMs[high]! < fromMs; leap *= 2) {
     low = high + 1;
     high += leap;
   }
-  high = high < tMs.length ? high : tMs.length;
+  if (high > count) high = count;
   while (low < high) {
     const middle = (low + high) >> 1;
     if (tMs[middle]! < fromMs) low = middle + 1;

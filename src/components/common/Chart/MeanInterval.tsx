@@ -1,5 +1,7 @@
+import { StyleSheet } from 'react-native';
 import { useWording } from 'src/hooks/useWording';
 import { meanIntervalMs, type ChartSamples } from 'src/services/charts/samples';
+import { gap } from 'src/theme';
 import { formatDuration } from 'src/utils/format/duration';
 import { trimDecimals } from 'src/utils/format/numbers';
 import { speakUnits } from 'src/utils/format/speakUnits';
@@ -21,10 +23,18 @@ const MeanInterval = ({ samples }: { samples: ChartSamples }) => {
     interval: meanMs === null ? t('common.unavailable') : wordInterval(meanMs),
   });
   return (
-    <Typography variant="caption" ink="soft" aria-label={speakUnits(text, t)}>
+    <Typography
+      variant="caption"
+      ink="soft"
+      aria-label={speakUnits(text, t)}
+      style={styles.text}>
       {text}
     </Typography>
   );
 };
+
+const styles = StyleSheet.create({
+  text: { marginTop: gap.tiny, textAlign: 'center' },
+});
 
 export default MeanInterval;

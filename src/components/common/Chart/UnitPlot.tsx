@@ -13,7 +13,7 @@ import TickLabel from './TickLabel';
 
 export interface PlotContent extends Pick<
   PlotRequest,
-  'samples' | 'pyramids' | 'span'
+  'samples' | 'pyramids' | 'span' | 'columnDp'
 > {
   frame: PlotFrame;
   height: number;

@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { View } from 'react-native';
 import { useWording } from 'src/hooks/useWording';
+import { COLUMN_DP } from 'src/services/charts/drawPlot';
 import {
   LIVE_WINDOW_MS,
   type LiveWindow,
@@ -49,6 +50,7 @@ const LiveChart = ({ name, axes, window, nowMs }: Props) => {
         {...{ axes, samples, frame, ...wording }}
         span={{ fromMs: toMs - LIVE_WINDOW_MS, toMs }}
         height={HEIGHT}
+        columnDp={COLUMN_DP.live}
         pauses={[]}
       />
       <MeanInterval samples={samples} />

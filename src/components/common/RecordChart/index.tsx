@@ -2,11 +2,11 @@ import { memo, useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useWording } from 'src/hooks/useWording';
+import { COLUMN_DP } from 'src/services/charts/drawPlot';
 import { buildPyramid } from 'src/services/charts/pyramid';
 import { withPauses } from 'src/services/charts/samples';
 import { formatOffset, timeTicks } from 'src/services/charts/ticks';
 import { SHORTEST_SPAN_MS } from 'src/services/charts/viewport';
-import { gap } from 'src/theme';
 import type { Pause, SensorSeries } from 'src/types/records';
 import Chart from '../Chart';
 import type { ChartAxis } from '../Chart/chartModel';
@@ -57,6 +57,7 @@ const RecordChart = ({ name, series, axes, pauses, durationMs }: Props) => {
           <Chart
             {...{ axes, samples, pyramids, pauses, span, frame, description }}
             height={HEIGHT}
+            columnDp={COLUMN_DP.record}
             timeTicks={ticks}
             emptyText={t('charts.empty')}
           />
@@ -71,7 +72,7 @@ const RecordChart = ({ name, series, axes, pauses, durationMs }: Props) => {
 };
 
 const styles = StyleSheet.create({
-  footer: { alignItems: 'center', marginTop: gap.tiny },
+  footer: { alignItems: 'center' },
 });
 
 export default memo(RecordChart);
