@@ -1,7 +1,7 @@
 export const types = {
   accelerometer: {
     name: 'Accelerometer',
-    help: 'Acceleration along each axis, including gravity. A phone lying face up on a table reads about 9.81 m/s² on Z.',
+    help: 'Acceleration along each axis, including gravity. A phone lying face up on a table reads about 9.81\u00A0m/s² on Z.',
   },
   gyroscope: {
     name: 'Gyroscope',
@@ -9,11 +9,11 @@ export const types = {
   },
   magneticField: {
     name: 'Magnetic field',
-    help: 'The magnetic field along each axis. The Earth’s field is about 25 to 65 µT in all; magnets and metal nearby change the reading.',
+    help: 'The magnetic field along each axis. The Earth’s field is about 25 to 65\u00A0µT in all; magnets and metal nearby change the reading.',
   },
   pressure: {
     name: 'Barometer',
-    help: 'Air pressure where the phone is. It is about 1013 hPa at sea level and falls by about 1 hPa for every 8 m that you climb.',
+    help: 'Air pressure where the phone is. It is about 1013\u00A0hPa at sea level and falls by about 1\u00A0hPa for every 8\u00A0m that you climb.',
   },
   light: {
     name: 'Light',
@@ -41,7 +41,7 @@ export const types = {
   },
   gravity: {
     name: 'Gravity',
-    help: 'The part of the acceleration that is due to gravity. It shows how the phone is tilted, and its length stays near 9.81 m/s².',
+    help: 'The part of the acceleration that is due to gravity. It shows how the phone is tilted, and its length stays near 9.81\u00A0m/s².',
   },
   linearAcceleration: {
     name: 'Linear acceleration',

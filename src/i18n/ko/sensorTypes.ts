@@ -3,7 +3,7 @@ import type * as english from '../en/sensorTypes';
 export const types: typeof english.types = {
   accelerometer: {
     name: '가속도계',
-    help: '중력을 포함한 각 축의 가속도입니다. 화면을 위로 하여 탁자에 놓으면 Z축이 약 9.81 m/s²를 가리킵니다.',
+    help: '중력을 포함한 각 축의 가속도입니다. 화면을 위로 하여 탁자에 놓으면 Z축이 약 9.81\u00A0m/s²를 가리킵니다.',
   },
   gyroscope: {
     name: '자이로스코프',
@@ -11,11 +11,11 @@ export const types: typeof english.types = {
   },
   magneticField: {
     name: '자기장',
-    help: '각 축의 자기장 세기입니다. 지구 자기장의 전체 세기는 약 25~65 µT이며, 가까이에 자석이나 금속이 있으면 값이 달라집니다.',
+    help: '각 축의 자기장 세기입니다. 지구 자기장의 전체 세기는 약 25~65\u00A0µT이며, 가까이에 자석이나 금속이 있으면 값이 달라집니다.',
   },
   pressure: {
     name: '기압계',
-    help: '휴대전화가 있는 곳의 기압입니다. 해수면에서 약 1013 hPa이며, 8 m 올라갈 때마다 약 1 hPa씩 낮아집니다.',
+    help: '휴대전화가 있는 곳의 기압입니다. 해수면에서 약 1013\u00A0hPa이며, 8\u00A0m 올라갈 때마다 약 1\u00A0hPa씩 낮아집니다.',
   },
   light: {
     name: '조도',
@@ -43,7 +43,7 @@ export const types: typeof english.types = {
   },
   gravity: {
     name: '중력',
-    help: '가속도 가운데 중력에 의한 성분입니다. 기기의 기울기를 알 수 있으며, 크기는 9.81 m/s² 안팎으로 일정합니다.',
+    help: '가속도 가운데 중력에 의한 성분입니다. 기기의 기울기를 알 수 있으며, 크기는 9.81\u00A0m/s² 안팎으로 일정합니다.',
   },
   linearAcceleration: {
     name: '선형 가속도',

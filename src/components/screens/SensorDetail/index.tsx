@@ -1,10 +1,34 @@
-import { Page } from 'src/components/common';
+import { useRoute, type RouteProp } from '@react-navigation/native';
+import { EmptyState, Page, PageScroll } from 'src/components/common';
+import SensorsGate from 'src/components/common/SensorsGate';
+import { useSensors } from 'src/hooks/useSensors';
 import { useWording } from 'src/hooks/useWording';
+import { sensorTitles } from 'src/services/sensors/sensorTitles';
+import type { StackParams } from 'src/types/navigation';
+import SensorFacts from './components/SensorFacts';
 
-const SensorDetail = () => (
-  <Page kind="detail" title={useWording().t('common.settings')}>
-    {null}
-  </Page>
-);
+const SensorDetail = () => {
+  const route = useRoute<RouteProp<StackParams, 'SensorDetail'>>();
+  const { t } = useWording();
+  const sensors = useSensors().data ?? [];
+  const index = sensors.findIndex(({ id }) => id === route.params.sensorId);
+  const sensor = sensors[index];
+  const title = sensorTitles(sensors, t)[index] ?? t('sensors.detail.title');
+  return (
+    <Page kind="detail" title={title}>
+      <SensorsGate>
+        {() =>
+          sensor ? (
+            <SensorFacts sensor={sensor} title={title} />
+          ) : (
+            <PageScroll>
+              <EmptyState icon="compass" title={t('sensors.missing')} />
+            </PageScroll>
+          )
+        }
+      </SensorsGate>
+    </Page>
+  );
+};
 
 export default SensorDetail;

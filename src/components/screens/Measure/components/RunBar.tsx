@@ -1,0 +1,75 @@
+import { View } from 'react-native';
+import { Beacon, Button, Typography } from 'src/components/common';
+import { usePlatform } from 'src/hooks/usePlatform';
+import { useWording } from 'src/hooks/useWording';
+import { runControllerOf } from 'src/services/measurement/runController';
+import type { Run, Streaming } from 'src/services/measurement/runState';
+import { gap, sheetHook } from 'src/theme';
+import { speakUnits } from 'src/utils/format/speakUnits';
+import { progressText } from '../runWording';
+import ButtonRow from './ButtonRow';
+
+interface Props {
+  phase: Streaming['phase'] | 'paused';
+  run: Run;
+}
+
+/** Pinned below the cards, so that Stop is in reach however many there are. */
+const RunBar = ({ phase, run }: Props) => {
+  const styles = useStyles();
+  const { t } = useWording();
+  const { stop, resume } = runControllerOf(usePlatform());
+  const paused = phase === 'paused';
+  const wholeSecondsMs = run.nowMs - (run.nowMs % 1000);
+  const progress = progressText(wholeSecondsMs, run.sampleCount, t);
+  return (
+    <View style={styles.bar}>
+      <View style={styles.status}>
+        <View style={styles.state}>
+          {phase === 'live' && <Beacon hue="danger" />}
+          <Typography variant="value" aria-live="polite">
+            {t(`measure.status.${phase}`)}
+          </Typography>
+        </View>
+        <Typography
+          variant="caption"
+          ink="soft"
+          aria-label={speakUnits(progress, t)}>
+          {progress}
+        </Typography>
+      </View>
+      <View style={styles.buttons}>
+        <ButtonRow>
+          {paused && (
+            <Button icon="play" label={t('measure.resume')} onPress={resume} />
+          )}
+          <Button
+            kind={paused ? 'outlined' : 'filled'}
+            icon="stop"
+            label={t('measure.stop')}
+            busy={phase === 'stopping'}
+            onPress={stop}
+          />
+        </ButtonRow>
+      </View>
+    </View>
+  );
+};
+
+const useStyles = sheetHook(({ colors }) => ({
+  bar: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: gap.small,
+    paddingHorizontal: gap.large,
+    paddingVertical: gap.small,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+  },
+  status: { flexGrow: 100, flexBasis: 140 },
+  state: { flexDirection: 'row', alignItems: 'center', gap: gap.small },
+  buttons: { flexGrow: 1, maxWidth: '100%' },
+}));
+
+export default RunBar;

@@ -1,0 +1,33 @@
+import type { Translate } from 'src/i18n';
+import { MAX_MEASURING_MS, MAX_SAMPLES } from 'src/services/measurement/limits';
+import type { Ending } from 'src/services/measurement/runState';
+import { formatDuration, MINUTE_MS } from 'src/utils/format/duration';
+import { formatCount } from 'src/utils/format/numbers';
+
+/** Why a run ended, unless the user ended it. */
+export const endingText = (ending: Ending, t: Translate): string | null =>
+  ending === 'stopped'
+    ? null
+    : t(`measure.ending.${ending}`, {
+        samples: formatCount(MAX_SAMPLES),
+        minutes: MAX_MEASURING_MS / MINUTE_MS,
+      });
+
+export const progressText = (
+  durationMs: number,
+  count: number,
+  t: Translate,
+): string =>
+  [
+    formatDuration(durationMs, t),
+    t('records.samples', { count, amount: formatCount(count) }),
+  ].join(' · ');
+
+/** Rounded so that it can be read while it changes. The record keeps every digit. */
+export const liveValueText = (value: number): string | null => {
+  if (!Number.isFinite(value)) return null;
+  if (Number.isInteger(value)) return String(value);
+  return value
+    .toFixed(Math.abs(value) < 1000 ? 3 : 2)
+    .replace(/^-(?=[0.]+$)/, '');
+};
