@@ -1,3 +1,6 @@
 import { createLocalBilling } from 'src/services/billing/localBilling';
 
-export const createBillingStandIn = () => ({ port: createLocalBilling() });
+export const createBillingStandIn = () => {
+  const { state, ...port } = createLocalBilling();
+  return { port, state };
+};

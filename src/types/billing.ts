@@ -2,8 +2,19 @@ export interface Entitlement {
   adsRemoved: boolean;
 }
 
+/** Each call answers with what the user's store account owns, or rejects. */
 export interface Billing {
   getProduct(): Promise<Entitlement>;
   buy(): Promise<Entitlement>;
   restore(): Promise<Entitlement>;
 }
+
+export type PurchaseAction = 'buy' | 'restore';
+
+export type PurchaseOutcome =
+  | 'bought'
+  | 'restored'
+  | 'nothingToRestore'
+  | 'timedOut'
+  | 'unreachable'
+  | 'refused';
