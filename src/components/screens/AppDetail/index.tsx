@@ -1,10 +1,40 @@
-import { Page } from 'src/components/common';
+import { useRoute, type RouteProp } from '@react-navigation/native';
+import { useState } from 'react';
+import { Notice, Page, PageScroll } from 'src/components/common';
+import { useInstalledApp } from 'src/hooks/useInstalledApp';
 import { useWording } from 'src/hooks/useWording';
+import type { StackParams } from 'src/types/navigation';
+import AppFacts from './components/AppFacts';
+import AppSummary from './components/AppSummary';
 
-const AppDetail = () => (
-  <Page kind="detail" title={useWording().t('common.settings')}>
-    {null}
-  </Page>
-);
+const AppDetail = () => {
+  const { packageName } =
+    useRoute<RouteProp<StackParams, 'AppDetail'>>().params;
+  const { t } = useWording();
+  const { data: app, isError, refetch } = useInstalledApp(packageName);
+  // The screen still names the app after it is uninstalled.
+  const [firstLabel] = useState(app?.label ?? packageName);
+  return (
+    <Page kind="detail" title={t('apps.detailTitle')}>
+      <PageScroll>
+        <AppSummary
+          packageName={packageName}
+          label={app?.label ?? firstLabel}
+          app={app}
+          onOpenFailed={refetch}
+        />
+        {app === null && <Notice hue="warning" text={t('apps.gone')} />}
+        {isError && (
+          <Notice
+            hue="warning"
+            text={t('apps.refreshFailed')}
+            action={{ label: t('common.retry'), onPress: () => refetch() }}
+          />
+        )}
+        {app && <AppFacts app={app} />}
+      </PageScroll>
+    </Page>
+  );
+};
 
 export default AppDetail;

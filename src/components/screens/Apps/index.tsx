@@ -1,10 +1,50 @@
-import { Page } from 'src/components/common';
+import { useState } from 'react';
+import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
+import { EmptyState, Page, PageScroll } from 'src/components/common';
+import SearchField from 'src/components/common/SearchField';
+import { useInstalledApps } from 'src/hooks/useInstalledApps';
+import { useUsage } from 'src/hooks/useUsage';
 import { useWording } from 'src/hooks/useWording';
+import { gap } from 'src/theme';
+import AppList from './components/AppList';
+import ListSkeleton from './components/ListSkeleton';
 
-const Apps = () => (
-  <Page kind="tab" title={useWording().t('common.tabs.Apps')}>
-    {null}
-  </Page>
-);
+const Apps = () => {
+  const { t } = useWording();
+  const { data: apps, isPending, isLoadingError, refetch } = useInstalledApps();
+  const usage = useUsage();
+  const [query, setQuery] = useState('');
+  return (
+    // An edge-to-edge window is not resized for the keyboard. This measures from its parent, so it is outermost.
+    <KeyboardAvoidingView behavior="padding" style={styles.screen}>
+      <Page kind="tab" title={t('common.tabs.Apps')}>
+        <View style={styles.search}>
+          <SearchField label={t('apps.search')} onSearch={setQuery} />
+        </View>
+        {isPending && <ListSkeleton />}
+        {isLoadingError && (
+          <PageScroll>
+            <EmptyState
+              failed
+              icon="triangle-exclamation"
+              title={t('apps.listFailed')}
+              action={{ label: t('common.retry'), onPress: () => refetch() }}
+            />
+          </PageScroll>
+        )}
+        {apps && <AppList apps={apps} usage={usage} query={query} />}
+      </Page>
+    </KeyboardAvoidingView>
+  );
+};
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+  search: {
+    paddingHorizontal: gap.large,
+    paddingTop: gap.medium,
+    paddingBottom: gap.small,
+  },
+});
 
 export default Apps;

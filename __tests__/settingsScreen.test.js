@@ -1,0 +1,64 @@
+import { act, render, screen } from '@testing-library/react-native';
+import { StatusBar } from 'react-native';
+import App from '../App';
+import { press, renderApp } from './fixtures/renderApp';
+import { startPhone } from './fixtures/standIns';
+
+const openSettings = async () => {
+  const phone = await renderApp();
+  await press('button', 'Settings');
+  await screen.findByRole('radio', { name: 'Flat' });
+  return phone;
+};
+const leaveAndReturn = async ({ lifecycle }) => {
+  await act(async () => lifecycle.setForeground(false));
+  await act(async () => lifecycle.setForeground(true));
+};
+const barStyle = () => screen.UNSAFE_getByType(StatusBar).props.barStyle;
+
+test('choices reach the status bar, and the first frame after a restart', async () => {
+  const { host } = await openSettings();
+  expect(barStyle()).toBe('dark-content');
+  await press('radio', 'Dark');
+  await press('radio', /^Korean/);
+  expect(barStyle()).toBe('light-content');
+  screen.unmount();
+
+  render(<App platform={startPhone({ host }).platform} />);
+  expect(barStyle()).toBe('light-content');
+  expect(screen.getByRole('tab', { name: '기기' })).toBeOnTheScreen();
+  await act(async () => {});
+});
+
+test('the System language follows the phone, and a chosen one does not', async () => {
+  const phone = await openSettings();
+  phone.host.language = 'ko-KR';
+  await leaveAndReturn(phone);
+  expect(screen.getByRole('heading', { name: '설정' })).toBeOnTheScreen();
+
+  await press('radio', '한국어');
+  phone.host.language = 'de-DE';
+  await leaveAndReturn(phone);
+  expect(screen.getByRole('heading', { name: '설정' })).toBeOnTheScreen();
+});
+
+test('usage access shows its status, links to its page and is checked on resume', async () => {
+  const { apps } = await openSettings();
+  await screen.findByRole('group', { name: 'Usage access, Off' });
+  await press('button', 'Open system settings');
+  expect(apps.state.getState().opened).toEqual({ page: 'usageAccess' });
+  await act(async () => apps.setUsageAccess(true));
+  expect(
+    await screen.findByRole('group', { name: 'Usage access, On' }),
+  ).toBeOnTheScreen();
+});
+
+test('About says what the app does not do, and that nothing is uploaded or charged', async () => {
+  await openSettings();
+  for (const text of [
+    /does not boost performance, clean memory or diagnose battery lifespan/,
+    /Nothing is uploaded/,
+    /No store is connected.*nothing is charged/,
+  ])
+    expect(screen.getByText(text)).toBeOnTheScreen();
+});

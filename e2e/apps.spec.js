@@ -1,0 +1,82 @@
+const { test, expect } = require('./fixtures');
+
+const rowsOf = app => app.getByRole('button', { name: /, Version / });
+
+const openDetail = async (app, label) => {
+  await app.getByRole('searchbox').fill(label);
+  await expect(rowsOf(app)).toHaveCount(1);
+  await rowsOf(app).tap();
+};
+
+test.beforeEach(async ({ launch, app }) => {
+  await launch();
+  await app.getByRole('tab', { name: 'Apps' }).tap();
+});
+
+test('acceptance 3: "cam" leaves only apps with it in their label or package', async ({
+  app,
+}) => {
+  await expect(app.getByText('25 apps')).toBeVisible();
+  await app.getByRole('searchbox').pressSequentially('cam');
+  await expect(rowsOf(app)).toHaveText([
+    /^Camera/,
+    /^CamScanner/,
+    /^SNOW.*com\.campmobile\.snow/,
+  ]);
+  await expect(app.getByRole('searchbox')).toBeFocused();
+});
+
+test('acceptance 4: last used appears once usage access is granted', async ({
+  app,
+  panel,
+}) => {
+  await openDetail(app, 'Chrome');
+  const lastUsed = app.getByRole('group', { name: /^Last used/ });
+  await expect(lastUsed).toContainText('Usage access off');
+
+  await app.getByRole('button', { name: 'Grant usage access' }).tap();
+  await expect(panel.getByLabel('Last opened')).toHaveText(
+    'System usage-access page',
+  );
+  await panel.getByLabel('App in background').check();
+  await panel.getByLabel('Usage access').check();
+  await panel.getByLabel('App in background').uncheck();
+  await expect(lastUsed).toContainText(/\w{3} \d+, \d{4}, \d+:\d\d [AP]M/);
+});
+
+test('acceptance 5: App settings opens that package’s app-info page', async ({
+  app,
+  panel,
+}) => {
+  await openDetail(app, '카카오');
+  await app.getByRole('button', { name: 'App settings' }).tap();
+  await expect(panel.getByLabel('Last opened')).toHaveText(
+    'System app-info page: com.kakao.talk',
+  );
+});
+
+test('Open launches an app until it is uninstalled', async ({ app, panel }) => {
+  await openDetail(app, 'Spotify');
+  const open = app.getByRole('button', { name: 'Open', exact: true });
+  await open.tap();
+  await expect(panel.getByLabel('Last opened')).toHaveText(
+    'App: com.spotify.music',
+  );
+  await panel.getByLabel('Uninstall').selectOption('Spotify');
+  await expect(app.getByText('App no longer installed')).toBeVisible();
+  await expect(open).toBeDisabled();
+});
+
+test('5,000 apps are virtualised, and a search starts at the top of its results', async ({
+  app,
+  panel,
+}) => {
+  await panel.getByLabel('Installed apps').selectOption('5,000 apps');
+  await expect(app.getByText('5,000 apps')).toBeVisible();
+  await rowsOf(app).nth(30).scrollIntoViewIfNeeded();
+  expect(await rowsOf(app).count()).toBeLessThan(200);
+
+  await app.getByRole('searchbox').fill('카메라');
+  await expect(app.getByText('357 apps')).toBeInViewport();
+  await expect(rowsOf(app).first()).toContainText('카메라');
+});

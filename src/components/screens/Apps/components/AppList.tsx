@@ -1,0 +1,99 @@
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useEffect, useMemo, useRef } from 'react';
+import { FlatList, Keyboard, StyleSheet, View } from 'react-native';
+import { EmptyState } from 'src/components/common';
+import AdSlot from 'src/components/common/AdSlot';
+import { useAppOrder } from 'src/hooks/useAppOrder';
+import { useColumns } from 'src/hooks/useColumns';
+import { usePlatform } from 'src/hooks/usePlatform';
+import { useWording } from 'src/hooks/useWording';
+import { searchApps, type IndexedApp } from 'src/services/apps/appIndex';
+import { gap } from 'src/theme';
+import type { InstalledApp, UsageReport } from 'src/types/apps';
+import { orderNoteOf } from '../rowModel';
+import AppRow from './AppRow';
+import ListHeader from './ListHeader';
+
+const COLUMN_WIDTH = 340;
+
+interface Props {
+  apps: InstalledApp[];
+  usage: UsageReport | undefined;
+  query: string;
+}
+
+const keyOf = ({ app }: IndexedApp): string => app.packageName;
+
+const AppList = ({ apps, usage, query }: Props) => {
+  const { t, language } = useWording();
+  const navigation = useNavigation();
+  const ownPackage = usePlatform().app.packageName;
+  const columns = useColumns(COLUMN_WIDTH);
+  const { ordered, sort, setSort } = useAppOrder(apps, usage);
+  const matches = useMemo(() => searchApps(ordered, query), [ordered, query]);
+
+  const list = useRef<FlatList<IndexedApp>>(null);
+  useEffect(() => {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [query]);
+
+  const open = useCallback(
+    (packageName: string) => {
+      Keyboard.dismiss();
+      navigation.navigate('AppDetail', { packageName });
+    },
+    [navigation],
+  );
+
+  return (
+    <FlatList
+      ref={list}
+      // FlatList cannot change its number of columns once it is mounted.
+      key={columns}
+      numColumns={columns}
+      data={matches}
+      keyExtractor={keyOf}
+      renderItem={({ item: { app } }) => (
+        <AppRow
+          app={app}
+          note={orderNoteOf(app, { sort, usage, t, language })}
+          columns={columns}
+          onOpen={open}
+        />
+      )}
+      ListHeaderComponent={
+        <ListHeader
+          count={matches.length}
+          searching={query.trim() !== ''}
+          withheld={apps.every(app => app.packageName === ownPackage)}
+          usageStatus={usage?.status}
+          sort={sort}
+          onSort={setSort}
+        />
+      }
+      ListEmptyComponent={
+        <View style={styles.empty}>
+          <EmptyState
+            icon="magnifying-glass"
+            title={t('apps.noMatch.title')}
+            hint={t('apps.noMatch.hint')}
+          />
+        </View>
+      }
+      ListFooterComponent={AdSlot}
+      initialNumToRender={12}
+      windowSize={7}
+      keyboardShouldPersistTaps="handled"
+      onScrollBeginDrag={Keyboard.dismiss}
+      contentContainerStyle={styles.content}
+    />
+  );
+};
+
+const styles = StyleSheet.create({
+  // Each cell's own padding makes up the rest of the gutter.
+  content: { paddingHorizontal: gap.medium, paddingBottom: gap.wide },
+  empty: { padding: gap.tiny },
+});
+
+export default AppList;
