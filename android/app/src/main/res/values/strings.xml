@@ -1,3 +1,4 @@
 <resources>
-    <string name="app_name">Inspector</string>
+    <string name="app_name">Device Sensor Inspector</string>
+    <string name="launcher_name">Inspector</string>
 </resources>

@@ -1,9 +1,12 @@
-<resources>
-
-    <!-- Base application theme. -->
+<resources xmlns:tools="http://schemas.android.com/tools">
     <style name="AppTheme" parent="Theme.AppCompat.DayNight.NoActionBar">
-        <!-- Customize your theme here. -->
+        <!-- The launch screen, and what shows until JavaScript draws. -->
+        <item name="android:windowBackground">@color/page</item>
+        <item name="android:statusBarColor">@color/page</item>
+        <item name="android:windowLightStatusBar">@bool/page_is_light</item>
+        <item name="colorAccent">@color/accent</item>
         <item name="android:editTextBackground">@drawable/rn_edit_text_material</item>
+        <!-- Some makers would otherwise invert the light theme while the system is dark. -->
+        <item name="android:forceDarkAllowed" tools:targetApi="29">false</item>
     </style>
-
 </resources>
