@@ -2,11 +2,11 @@ import './web/phoneViewport';
 import { createRoot } from 'react-dom/client';
 import App from '../App';
 import Panel from './panel';
-import { SAMPLE_PHONES } from './phones/samples';
 import { createStandIns } from './platform';
 import { browserHost } from './web/browserHost';
+import { chosenPhone } from './web/chosenPhone';
 
-const standIns = createStandIns(SAMPLE_PHONES.flagship, browserHost);
+const standIns = createStandIns(chosenPhone(), browserHost);
 
 document.addEventListener('visibilitychange', () =>
   standIns.lifecycle.setForeground(!document.hidden),

@@ -1,7 +1,8 @@
 import react from '@vitejs/plugin-react';
 import { fileURLToPath } from 'node:url';
-import { defineConfig, normalizePath, type Plugin } from 'vite';
+import { defineConfig, normalizePath, type Connect, type Plugin } from 'vite';
 import { nativeSources } from './server/nativeSources.mts';
+import { readThisComputer } from './server/thisComputer.ts';
 
 const here = (path: string): string =>
   normalizePath(fileURLToPath(new URL(path, import.meta.url)));
@@ -28,6 +29,25 @@ const textScaling: Plugin = {
       : null,
 };
 
+const serveReadings = ({
+  middlewares,
+}: {
+  middlewares: Connect.Server;
+}): void => {
+  middlewares.use('/this-computer.json', (_request, response, next) => {
+    readThisComputer().then(dump => {
+      response.setHeader('Content-Type', 'application/json');
+      response.end(JSON.stringify(dump));
+    }, next);
+  });
+};
+
+const thisComputer: Plugin = {
+  name: 'this-computer',
+  configureServer: serveReadings,
+  configurePreviewServer: serveReadings,
+};
+
 export default defineConfig(({ mode }) => {
   const define = {
     global: 'globalThis',
@@ -38,7 +58,7 @@ export default defineConfig(({ mode }) => {
     base: './',
     cacheDir: here('../.cache/vite'),
     define,
-    plugins: [textScaling, nativeSources(APP_FOLDER), react()],
+    plugins: [textScaling, nativeSources(APP_FOLDER), react(), thisComputer],
     resolve: {
       extensions,
       alias: [

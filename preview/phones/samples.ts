@@ -1,7 +1,33 @@
+import type { Dump } from './dump';
+import { readFlagship } from './flagship';
+import { readOldPhone } from './oldPhone';
 import type { Phone } from './phone';
 
+const INT_MIN = -(2 ** 31);
+
+const NEARLY_UNREADABLE: Dump = {
+  build: {
+    MANUFACTURER: 'unknown',
+    MODEL: 'unknown',
+    BOARD: ' ',
+    SECURITY_PATCH: '',
+    RELEASE: '10',
+    SDK_INT: 29,
+  },
+  memory: { totalMem: -1, availMem: -1 },
+  display: { width: 720, height: 1600, xdpi: 16, ydpi: 16 },
+  battery: {
+    level: -1,
+    scale: -1,
+    status: 1,
+    voltage: 0,
+    currentNow: INT_MIN,
+    chargeCounter: INT_MIN,
+  },
+};
+
 export const SAMPLE_PHONES = {
-  flagship: { kind: 'flagship' },
-  old: { kind: 'old' },
-  bare: { kind: 'bare' },
+  flagship: { kind: 'flagship', read: readFlagship },
+  old: { kind: 'old', read: readOldPhone },
+  bare: { kind: 'bare', read: () => NEARLY_UNREADABLE },
 } satisfies Record<string, Phone>;

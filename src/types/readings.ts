@@ -40,7 +40,11 @@ export type RawSystem = Raw<{
   kernelRelease: string;
   vmVersion: string;
   pageSize: number;
-  configuredCores: number;
+  /** StorageStatsManager's size of the internal storage. */
+  deviceTotal: number;
+  emulated: boolean;
+  encryptionStatus: number;
+  mounts: string;
 }>;
 
 export type RawGraphics = Raw<{
@@ -72,7 +76,7 @@ export type RawDisplay = RawDisplayMode &
     densityDpi: number;
     xdpi: number;
     ydpi: number;
-    /** The size that apps are drawn at, which xdpi and ydpi refer to. */
+    /** The size that the screen is drawn at, which a setting may scale down. */
     logicalWidth: number;
     logicalHeight: number;
     windowWidth: number;
@@ -108,12 +112,8 @@ export type RawVolume = Raw<{
 export type RawStorage = Raw<{
   dataTotal: number;
   dataAvailable: number;
-  deviceTotal: number;
   /** Removable volumes only. */
   volumes: RawVolume[];
-  emulated: boolean;
-  encryptionStatus: number;
-  mounts: string;
 }>;
 
 export type RawBattery = Raw<{

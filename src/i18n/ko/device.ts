@@ -1,3 +1,53 @@
 import type { device as english } from '../en/device';
 
-export const device: typeof english = {};
+export const device: typeof english = {
+  category: {
+    os: '운영체제',
+    device: '기기 및 프로세서',
+    display: '디스플레이',
+    memory: '메모리',
+    storage: '저장공간',
+    battery: '배터리 및 전원',
+  },
+  hardware: '하드웨어',
+  thisPhone: '이 기기',
+  capturedAt: '수집 시각 {{time}}',
+  copyHint: '항목을 길게 누르면 복사됩니다.',
+  live: {
+    title: '실시간',
+    cadence: '2초마다 갱신',
+    battery: '배터리',
+    memory: 'RAM',
+    storage: '저장공간',
+    ofTotal: '전체 {{total}}',
+  },
+  picture: {
+    usedLastMinute: '최근 1분 사용률',
+    temperatureLastMinute: '최근 1분 온도',
+    range: '{{lowest}}~{{highest}}',
+    minuteAgo: '60초 전',
+    now: '지금',
+    usedOfTotal: '전체 {{total}} 중 사용',
+    core: 'CPU {{index}}',
+  },
+  share: {
+    action: '공유',
+    title: '기기 보고서',
+    options: '보고서 옵션',
+    copySection: '이 항목 복사',
+    whole: '전체 보고서',
+    section: '이 항목',
+    summary: '간단 요약',
+    content: '내용',
+    language: '언어',
+    korean: '한국어',
+    english: 'English',
+    copied: '복사했습니다',
+    failed: '공유 창을 열지 못했습니다. 대신 복사해 보세요.',
+  },
+  summary: {
+    phone: '기기',
+    os: 'OS',
+    patch: '보안 패치 {{day}}',
+  },
+};

@@ -1,0 +1,38 @@
+import type { Translate } from 'src/i18n';
+import type { DeviceSnapshot } from 'src/types/device';
+import { formatKHz } from 'src/utils/format/hardware';
+import type { Cluster } from './clusters';
+
+/** A clock in kHz, or why there is none. */
+export type CoreClock = number | 'offline' | 'unreadable';
+
+export const coreClockOf = (
+  { onlineCores, clockKHzByCore }: DeviceSnapshot,
+  core: number,
+): CoreClock =>
+  onlineCores && !onlineCores.includes(core)
+    ? 'offline'
+    : (clockKHzByCore?.[core] ?? 'unreadable');
+
+export const formatCoreClock = (clock: CoreClock, t: Translate): string =>
+  typeof clock === 'number'
+    ? formatKHz(clock)
+    : t(clock === 'offline' ? 'facts.value.offline' : 'common.unavailable');
+
+export const formatClusterName = (
+  { cores, design }: Cluster,
+  t: Translate,
+): string =>
+  design
+    ? `${cores.length} × ${design}`
+    : t('facts.value.cores', { count: cores.length });
+
+export const formatClusterRange = (
+  { minKHz, maxKHz }: Cluster,
+  t: Translate,
+): string | null => {
+  if (maxKHz === null) return null;
+  return minKHz === null
+    ? t('facts.brief.upTo', { value: formatKHz(maxKHz) })
+    : `${formatKHz(minKHz)} – ${formatKHz(maxKHz)}`;
+};
