@@ -1,4 +1,9 @@
-import { useEffect, useState, type ComponentType } from 'react';
+import {
+  useEffect,
+  useState,
+  type ComponentType,
+  type FunctionComponent,
+} from 'react';
 
 /**
  * Keeps a screen's code from running until it is first opened. React.lazy would
@@ -6,7 +11,7 @@ import { useEffect, useState, type ComponentType } from 'react';
  */
 export const lazyScreen = <Props extends object>(
   load: () => Promise<{ default: ComponentType<Props> }>,
-): ComponentType<Props> => {
+): FunctionComponent<Props> => {
   let loaded: ComponentType<Props> | null = null;
   return function LazyScreen(props: Props) {
     const [Screen, setScreen] = useState(() => loaded);

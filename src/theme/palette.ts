@@ -16,6 +16,8 @@ export interface Hue {
   fill: string;
   text: string;
   wash: string;
+  /** What an icon sits on when it lies on a tile. */
+  plate: string;
   /** A tile's background, from its first corner to the opposite one. */
   tile: [string, string];
 }
@@ -70,6 +72,7 @@ const hueOf = (ramp: Ramp, mode: Mode, style: Style, card: string): Hue => {
       fill: light ? ramp.bright : ramp.pastel,
       text: light ? ramp.deepest : ramp.pastel,
       wash,
+      plate: card,
       tile: [wash, wash],
     };
   }
@@ -78,6 +81,7 @@ const hueOf = (ramp: Ramp, mode: Mode, style: Style, card: string): Hue => {
     fill: light ? ramp.base : ramp.bright,
     text: light ? ramp.deep : ramp.bright,
     wash,
+    plate: style === 'flat' ? wash : blend(card, ramp.base, light ? 0.22 : 0.3),
     tile: [style === 'flat' ? card : wash, card],
   };
 };
@@ -109,8 +113,10 @@ const heroOf = (mode: Mode, style: Style, accent: Ramp) => {
       style === 'flat'
         ? [middle, middle, middle]
         : [shade(0), middle, shade(1)],
-    chip: blend(shade(1), WHITE, 0.16),
-    rule: blend(middle, WHITE, 0.16),
+    chip: light
+      ? blend(shade(1), MIDNIGHT, 0.1)
+      : blend(shade(0), accent.base, 0.22),
+    rule: blend(middle, accent.pastel, 0.22),
     text: WHITE,
     textSoft: light ? accent.pale : blend(accent.pale, accent.pastel, 0.4),
   } as const;

@@ -7,27 +7,23 @@ interface Props {
   hue?: HueName;
   size?: number;
   /** For backgrounds that are already tinted. */
-  filled?: boolean;
+  onTile?: boolean;
 }
 
 const IconSquare = ({
   name,
   hue = 'accent',
   size = 40,
-  filled = false,
+  onTile = false,
 }: Props) => {
-  const { fill, wash } = useTheme().colors.hues[hue];
+  const { plate, wash } = useTheme().colors.hues[hue];
   return (
     <View
       style={[
         useStyles().square,
-        { width: size, height: size, backgroundColor: filled ? fill : wash },
+        { width: size, height: size, backgroundColor: onTile ? plate : wash },
       ]}>
-      <Icon
-        name={name}
-        size={Math.round(size * 0.45)}
-        ink={filled ? 'onFill' : hue}
-      />
+      <Icon name={name} size={Math.round(size * 0.45)} ink={hue} />
     </View>
   );
 };

@@ -43,7 +43,7 @@ const Tile = ({ category, onPress }: Props) => {
       style={styles.tile}>
       <Gradient colors={useTheme().colors.hues[hue].tile} />
       <View style={styles.top}>
-        <IconSquare filled name={spec.icon} hue={hue} size={34} />
+        <IconSquare onTile name={spec.icon} hue={hue} size={34} />
         <Icon name="chevron-right" size={12} />
       </View>
       <View>
