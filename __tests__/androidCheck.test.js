@@ -1,0 +1,78 @@
+import { spawnSync } from 'node:child_process';
+import fs from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+const ROOT = path.join(__dirname, '..');
+const MAIN = 'android/app/src/main';
+const KOTLIN = `${MAIN}/java/com/devicesensorinspector`;
+const COPIED = ['package.json', 'android/app/src', 'src'];
+let copy;
+
+beforeAll(() => {
+  copy = fs.mkdtempSync(path.join(tmpdir(), 'android-check-'));
+  for (const name of [...COPIED, 'android/app/build.gradle']) {
+    fs.cpSync(path.join(ROOT, name), path.join(copy, name), {
+      recursive: true,
+    });
+  }
+  fs.symlinkSync(
+    path.join(ROOT, 'node_modules'),
+    path.join(copy, 'node_modules'),
+    'junction',
+  );
+});
+
+afterAll(() => fs.rmSync(copy, { recursive: true }));
+
+const spoil = (file, from, to) => {
+  const target = path.join(copy, file);
+  fs.writeFileSync(target, fs.readFileSync(target, 'utf8').replace(from, to));
+};
+
+test('check:android names each fault that a build or a phone would meet', () => {
+  const bridge = `${KOTLIN}/bridge/DeviceBridgeModule.kt`;
+  const manifest = `${MAIN}/AndroidManifest.xml`;
+  spoil(bridge, 'sensorId: Double', 'sensorId: Int');
+  spoil(bridge, 'override fun getMemory', '// override fun getMemory');
+  spoil(bridge, 'emitOnSamples', 'emitOnSample');
+  spoil(bridge, 'react.bridge.Promise', 'react.Promise');
+  spoil(
+    `${KOTLIN}/sensors/SensorList.kt`,
+    /\w+ fun readS/,
+    'private fun readS',
+  );
+  spoil(manifest, /.*WRITE_EXTERNAL_STORAGE.*/, '');
+  spoil(manifest, 'allowBackup="false"', 'allowBackup="true"');
+  spoil(manifest, /<queries>[^]*<\/queries>/, '');
+  spoil('android/app/src/release/AndroidManifest.xml', /.*INTERNET.*/, '');
+  spoil(`${MAIN}/res/values/colors.xml`, '"page"', '"paper"');
+  spoil('src/theme/typeScale.ts', 'Poppins-Bold', 'Poppins-Black');
+  spoil('android/app/build.gradle', /$/, 'repositories { jcenter() }');
+
+  const checks = ['resources', 'codegen', 'imports', 'libraries', 'manifest'];
+  const { status, stdout } = spawnSync(
+    process.execPath,
+    [path.join(ROOT, 'scripts/android/check.mjs'), ...checks],
+    { cwd: copy, encoding: 'utf8' },
+  );
+
+  expect(status).toBe(1);
+  for (const complaint of [
+    'lacks subscribe(Double, Double, Promise): Unit',
+    'does not declare subscribe(Int, Double, Promise): Unit',
+    'lacks getMemory(Promise)',
+    'lacks emitOnSamples',
+    'imports com.facebook.react.Promise,',
+    'imports com.devicesensorinspector.sensors.readSensors,',
+    'would ask for android.permission.WRITE_EXTERNAL_STORAGE',
+    'would ask for android.permission.INTERNET',
+    'needs android:allowBackup="false"',
+    'at /manifest/queries/intent/category',
+    'uses @color/page,',
+    'Poppins-Black.ttf is missing',
+    'build.gradle calls jcenter()',
+  ]) {
+    expect(stdout).toContain(complaint);
+  }
+});

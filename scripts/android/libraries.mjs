@@ -1,0 +1,31 @@
+import { existsSync } from 'node:fs';
+import { join } from 'node:path';
+import {
+  filesUnder,
+  linkedLibraries,
+  packageJson,
+  readCode,
+} from './project.mjs';
+
+const hasAndroidCode = name =>
+  ['android', 'platforms/android'].some(folder =>
+    ['build.gradle', 'build.gradle.kts'].some(file =>
+      existsSync(join('node_modules', name, folder, file)),
+    ),
+  );
+
+export const checkLibraries = () => {
+  const linked = linkedLibraries();
+  const unlinked = Object.keys(packageJson.dependencies)
+    .filter(hasAndroidCode)
+    .filter(name => !linked.some(library => library.name === name));
+  const usingJcenter = ['android', ...linked.map(library => library.folder)]
+    .flatMap(folder => filesUnder(folder, /\.gradle(\.kts)?$/))
+    .filter(path => /\bjcenter\s*[({]/.test(readCode(path)));
+  return [
+    ...unlinked.map(name => `${name} has Android code but is not autolinked.`),
+    ...usingJcenter.map(
+      path => `${path} calls jcenter(), which Gradle 9 lacks.`,
+    ),
+  ];
+};
