@@ -1,0 +1,54 @@
+name: CI
+
+on:
+  push:
+    branches: [main]
+  pull_request:
+  workflow_dispatch:
+
+permissions:
+  contents: read
+
+jobs:
+  test:
+    runs-on: ubuntu-24.04
+    timeout-minutes: 45
+    steps:
+      - uses: actions/checkout@v5
+      - uses: actions/setup-node@v5
+        with:
+          node-version: 20
+          cache: npm
+      - uses: mamba-org/setup-micromamba@v2
+        with:
+          init-shell: none
+      - run: bash .ci/run
+
+  apk:
+    runs-on: ubuntu-24.04
+    timeout-minutes: 90
+    steps:
+      - uses: actions/checkout@v5
+      - uses: actions/setup-node@v5
+        with:
+          node-version: 20
+          cache: npm
+      - uses: actions/setup-java@v5
+        with:
+          distribution: temurin
+          java-version: 17
+          cache: gradle
+      - run: npm ci
+      # Phones only: each further architecture compiles all the C++ again.
+      - name: Build a release APK with the test key
+        working-directory: android
+        run: ./gradlew assembleRelease -PtestSigning -PreactNativeArchitectures=arm64-v8a,armeabi-v7a
+      - name: Refuse any other Android permission than usage access
+        run: |
+          "$ANDROID_HOME/build-tools/36.0.0/aapt2" dump permissions android/app/build/outputs/apk/release/app-release.apk | tee permissions.txt
+          test "$(grep -o 'android\.permission\.[A-Z_]*' permissions.txt | sort -u)" = android.permission.PACKAGE_USAGE_STATS
+      - uses: actions/upload-artifact@v4
+        with:
+          name: test-apk
+          path: android/app/build/outputs/apk/release/app-release.apk
+          if-no-files-found: error
