@@ -13,7 +13,7 @@ import type { ChartAxis } from '../Chart/chartModel';
 import MeanInterval from '../Chart/MeanInterval';
 import { usePlotFrame } from '../Chart/usePlotFrame';
 import { useZoom } from './useZoom';
-import ZoomControls from './ZoomControls';
+import SpanButtons from './SpanButtons';
 
 const HEIGHT = 180;
 
@@ -65,7 +65,7 @@ const RecordChart = ({ name, series, axes, pauses, durationMs }: Props) => {
       </GestureDetector>
       <View style={styles.footer}>
         <MeanInterval samples={samples} />
-        <ZoomControls span={span} whole={whole} onChange={show} />
+        <SpanButtons span={span} whole={whole} onChange={show} />
       </View>
     </View>
   );

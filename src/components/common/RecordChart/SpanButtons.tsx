@@ -17,7 +17,7 @@ const isSame = (a: TimeSpan, b: TimeSpan) =>
   Math.abs(a.fromMs - b.fromMs) + Math.abs(a.toMs - b.toMs) < 1;
 
 /** All that the gestures do, for a mouse, a keyboard or a screen reader. */
-const ZoomControls = ({ span, whole, onChange }: Props) => {
+const SpanButtons = ({ span, whole, onChange }: Props) => {
   const { t } = useWording();
   const moves = [
     ['earlier', 'chevron-left', shiftSpan(span, whole, -0.5)],
@@ -43,4 +43,4 @@ const ZoomControls = ({ span, whole, onChange }: Props) => {
 
 const styles = StyleSheet.create({ row: { flexDirection: 'row' } });
 
-export default ZoomControls;
+export default SpanButtons;
