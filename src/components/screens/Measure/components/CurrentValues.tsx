@@ -1,12 +1,15 @@
 import { memo } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Typography } from 'src/components/common';
 import type { ChartAxis } from 'src/components/common/Chart/chartModel';
 import { useWording } from 'src/hooks/useWording';
-import { gap, sheetHook } from 'src/theme';
+import { gap, MAX_TEXT_SCALE, sheetHook } from 'src/theme';
 import { withUnit } from 'src/utils/format/numbers';
 import { speakUnits } from 'src/utils/format/speakUnits';
 import { liveValueText } from '../runWording';
+
+/** Holds "-141.123" at the normal text size. */
+const SLOT_WIDTH = 78;
 
 interface Props {
   axes: ChartAxis[];
@@ -17,6 +20,8 @@ interface Props {
 const CurrentValues = ({ axes, values }: Props) => {
   const styles = useStyles();
   const { t } = useWording();
+  const { fontScale } = useWindowDimensions();
+  const minWidth = SLOT_WIDTH * Math.min(fontScale, MAX_TEXT_SCALE);
   return (
     <View style={styles.slots}>
       {axes.map(({ label, unit }, index) => {
@@ -28,12 +33,12 @@ const CurrentValues = ({ axes, values }: Props) => {
             accessible
             role="group"
             aria-label={speakUnits(`${label}, ${reading}`, t).trim()}
-            style={styles.slot}>
+            style={[styles.slot, { minWidth }]}>
             <Typography variant="tiny" ink="soft">
               {unit ? `${label} · ${unit}` : label}
             </Typography>
             <Typography
-              variant="subtitle"
+              variant={text ? 'subtitle' : 'caption'}
               ink={text ? 'strong' : 'faint'}
               numberOfLines={1}>
               {text ?? reading}
@@ -50,7 +55,8 @@ const useStyles = sheetHook(({ colors, radius }) => ({
   slot: {
     flexGrow: 1,
     flexBasis: '30%',
-    padding: gap.small,
+    paddingVertical: gap.small,
+    paddingHorizontal: gap.tiny,
     borderRadius: radius.icon,
     backgroundColor: colors.well,
     alignItems: 'center',

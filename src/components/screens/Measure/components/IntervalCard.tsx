@@ -1,5 +1,5 @@
 import Slider from '@react-native-community/slider';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { Card, RoundButton, Typography } from 'src/components/common';
 import { useMeasureConfig } from 'src/hooks/useMeasureConfig';
 import { usePlatform } from 'src/hooks/usePlatform';
@@ -11,6 +11,9 @@ import { formatCount, withUnit } from 'src/utils/format/numbers';
 import { speakUnits } from 'src/utils/format/speakUnits';
 
 const { min, max, step } = INTERVAL_MS;
+
+/** A browser would take a drag to the right for its Back gesture. Android ignores this style. */
+const KEEP_SIDEWAYS_DRAGS = { touchAction: 'pan-y' } as ViewStyle;
 
 const IntervalCard = () => {
   const platform = usePlatform();
@@ -54,7 +57,7 @@ const IntervalCard = () => {
         thumbTintColor={colors.ink.accent}
         minimumTrackTintColor={colors.ink.accent}
         maximumTrackTintColor={colors.outline}
-        style={styles.slider}
+        style={[styles.slider, KEEP_SIDEWAYS_DRAGS]}
       />
       <Typography variant="caption" ink="faint">
         {t('measure.interval.note')}
