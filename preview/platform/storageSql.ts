@@ -14,9 +14,8 @@ const CURSOR_WINDOW_BYTES = 2 * 1024 * 1024;
 const NO_PAGE_LIMIT = 0xfffffffe;
 const TYPED_VERBS = ['INSERT', 'UPDATE', 'DELETE'];
 
-/** Outside those verbs the library binds everything as text, with numbers as Java prints them. */
-const asQueryText = (value: SqlValue): string =>
-  Number.isInteger(value) ? `${value}.0` : String(value ?? '');
+/** Outside those verbs the library binds every parameter as text. */
+const asQueryText = (value: SqlValue): string => String(value ?? '');
 
 const rowsOf = (database: Database, statement: string, params: SqlValue[]) => {
   if (params.length > MAX_PARAMS) throw new Error('too many SQL variables');

@@ -9,7 +9,6 @@ export const files: FilesPort = {
   create: async path => {
     const { fs, absolute } = await locate(path);
     await fs.mkdir(absolute.slice(0, absolute.lastIndexOf('/')));
-    await files.remove(path);
     await fs.writeFile(absolute, '', 'base64');
     return absolute;
   },

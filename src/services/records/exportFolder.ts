@@ -7,17 +7,17 @@ export const exportFolderOf = (recordId: string): string =>
   `${EXPORTS}/${recordId}`;
 
 /** A leftover is tried again at the next launch, so a failure is only logged. */
-const discard = (files: FilesPort, folder: string): Promise<void> =>
+export const discardExport = (files: FilesPort, folder: string): Promise<void> =>
   files.remove(folder).catch(error => console.warn(error));
 
 /** Removes the exports of earlier launches, once in the life of the process. */
 export const sweepOldExports = oncePer((files: FilesPort) =>
-  discard(files, EXPORTS),
+  discardExport(files, EXPORTS),
 );
 
 export const discardExportsOf = async (
   files: FilesPort,
   recordIds: string[],
 ): Promise<void> => {
-  await Promise.all(recordIds.map(id => discard(files, exportFolderOf(id))));
+  await Promise.all(recordIds.map(id => discardExport(files, exportFolderOf(id))));
 };
