@@ -96,7 +96,7 @@ test.each([
     const { store, host, storage } = startStore();
     const sensors = Array(sensorCount).fill(sensorNamed('Accelerometer'));
     await store.createDraft(draftOf('a', { sensors }));
-    await storage.withoutSaving(async () => {
+    await storage.inBulk(async () => {
       for (let n = 0; n < appends; n++) {
         const blocks = sensors.map((__, i) =>
           blockOf(i, perAppend, n * perAppend),

@@ -39,6 +39,7 @@ export const createSqlStandIn = (
 ) => {
   let opening: Promise<Database> | undefined;
   let savingLater = false;
+  let inTransaction = false;
 
   const open = async (): Promise<Database> => {
     const [sqlite, bytes] = await Promise.all([
@@ -61,8 +62,10 @@ export const createSqlStandIn = (
   const sql: SqlPort = {
     execute: async <Row>(statement: string, params: SqlValue[] = []) => {
       const database = await (opening ??= open());
-      if (!savingLater) await host.crossBridge();
       const verb = /^\s*(\S*)/.exec(statement)![1]!.toUpperCase();
+      await host.crossBridge();
+      if (['BEGIN', 'COMMIT', 'ROLLBACK'].includes(verb))
+        inTransaction = verb === 'BEGIN';
 
       if (verb === 'INSERT' && isDiskFull()) {
         // Outgrowing the page limit raises a real SQLITE_FULL, rollback and all.
@@ -83,15 +86,17 @@ export const createSqlStandIn = (
     },
   };
 
-  /** For bulk writes: saving copies the whole database, so it waits for the next commit after them. */
-  const withoutSaving = async (work: () => Promise<void>): Promise<void> => {
+  /** Saving copies the whole database, which is too slow after each of a thousand commits. */
+  const inBulk = async (work: () => Promise<void>): Promise<void> => {
     savingLater = true;
     try {
       await work();
     } finally {
       savingLater = false;
+      // Saving reopens the database; an open transaction will save at its own commit.
+      if (opening && !inTransaction) await save(await opening);
     }
   };
 
-  return { sql, withoutSaving };
+  return { sql, inBulk };
 };

@@ -41,7 +41,6 @@ export const records = {
     chosen: '{{amount}} selected',
     all: 'Select all',
     none: 'Select none',
-    delete: 'Delete selected',
   },
   detail: {
     title: 'Record',
@@ -54,15 +53,12 @@ export const records = {
   },
   noReading: 'No reading',
   export: {
-    action: 'Export',
-    title: 'Export record',
-    xlsx: 'XLSX',
-    xlsxHint: 'A workbook with one sheet per sensor',
-    csv: 'CSV',
-    csvHint: 'All readings in one table',
+    xlsx: 'Export XLSX',
+    csv: 'Export CSV',
     writing: 'Writing {{format}}',
-    failed: 'Export failed',
-    failedHint: 'Check that the phone has free storage, then try again.',
-    shareFailed: 'The share sheet could not be opened',
+    cancel: 'Cancel export',
+    failed:
+      'Export failed. Check that the phone has free storage, then try again.',
+    shareFailed: 'The share sheet could not be opened. Try again.',
   },
 };

@@ -45,7 +45,6 @@ export const records: typeof english = {
     chosen: '{{amount}}개 선택',
     all: '전체 선택',
     none: '전체 해제',
-    delete: '선택 항목 삭제',
   },
   detail: {
     title: '기록',
@@ -58,15 +57,12 @@ export const records: typeof english = {
   },
   noReading: '측정값 없음',
   export: {
-    action: '내보내기',
-    title: '기록 내보내기',
-    xlsx: 'XLSX',
-    xlsxHint: '센서마다 시트가 하나씩 있는 통합 문서',
-    csv: 'CSV',
-    csvHint: '모든 측정값을 담은 하나의 표',
+    xlsx: 'XLSX 내보내기',
+    csv: 'CSV 내보내기',
     writing: '{{format}} 파일 만드는 중',
-    failed: '내보내기에 실패했습니다',
-    failedHint: '저장 공간이 충분한지 확인한 뒤 다시 시도해 주세요.',
-    shareFailed: '공유 창을 열지 못했습니다',
+    cancel: '내보내기 취소',
+    failed:
+      '내보내기에 실패했습니다. 저장 공간을 확인한 뒤 다시 시도해 주세요.',
+    shareFailed: '공유 창을 열지 못했습니다. 다시 시도해 주세요.',
   },
 };

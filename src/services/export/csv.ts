@@ -56,6 +56,6 @@ export function* writeCsv(
   yield { base64: byteStringToBase64(header), samples: 0 };
 
   const cursors = tables.map(table => cursorOf(table, recordId, valueColumns));
-  for (let rows; (rows = nextRows(cursors)).length > 0; )
+  for (let rows; (rows = nextRows(cursors)).length > 0;)
     yield { base64: byteStringToBase64(rows.join('')), samples: rows.length };
 }

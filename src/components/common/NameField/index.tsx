@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useState, type Ref } from 'react';
 import { TextInput, View, type TextInputProps } from 'react-native';
 import { useWording } from 'src/hooks/useWording';
 import {
@@ -12,6 +12,7 @@ interface Props extends Pick<
   TextInputProps,
   'autoFocus' | 'editable' | 'onSubmitEditing'
 > {
+  ref?: Ref<TextInput>;
   value: string;
   onChangeText: (text: string) => void;
 }

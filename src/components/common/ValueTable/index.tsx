@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { useWording } from 'src/hooks/useWording';
+import { axisLabel } from 'src/services/sensors/sensorTitles';
 import { gap } from 'src/theme';
 import type { Axis } from 'src/types/records';
 import { shortestDecimal } from 'src/utils/format/float32';
@@ -33,7 +34,7 @@ const ValueTable = ({ title, axes, values }: Props) => {
         axes.map((axis, index) => (
           <FieldRow
             key={axis.name}
-            label={axis.name}
+            label={axisLabel(axis, t)}
             value={textOf(values[index], axis.unit)}
           />
         ))

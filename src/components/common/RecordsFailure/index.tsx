@@ -1,0 +1,29 @@
+import { useWording } from 'src/hooks/useWording';
+import { NewerDatabaseError } from 'src/services/records/database';
+import EmptyState from '../EmptyState';
+
+interface Props {
+  error: Error;
+  onRetry: () => void;
+}
+
+const RecordsFailure = ({ error, onRetry }: Props) => {
+  const { t } = useWording();
+  return error instanceof NewerDatabaseError ? (
+    <EmptyState
+      icon="circle-arrow-up"
+      title={t('records.newer')}
+      hint={t('records.newerHint')}
+    />
+  ) : (
+    <EmptyState
+      failed
+      icon="triangle-exclamation"
+      title={t('records.loadFailed')}
+      hint={t('records.loadFailedHint')}
+      action={{ label: t('common.retry'), onPress: () => onRetry() }}
+    />
+  );
+};
+
+export default RecordsFailure;
