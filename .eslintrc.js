@@ -57,7 +57,7 @@ const screenLimits = pathOut => [
 module.exports = {
   root: true,
   extends: '@react-native',
-  ignorePatterns: ['dist', 'android', 'coverage', 'test-results'],
+  ignorePatterns: ['dist', '/android', 'coverage', 'test-results'],
   parserOptions: { ecmaVersion: 2023 },
   env: { es2022: true },
   rules: {

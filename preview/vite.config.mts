@@ -2,7 +2,7 @@ import react from '@vitejs/plugin-react';
 import { fileURLToPath } from 'node:url';
 import { defineConfig, normalizePath, type Connect, type Plugin } from 'vite';
 import { nativeSources } from './server/nativeSources.mts';
-import { readThisComputer } from './server/thisComputer.ts';
+import { readThisComputer } from './server/thisComputer.mts';
 
 const here = (path: string): string =>
   normalizePath(fileURLToPath(new URL(path, import.meta.url)));

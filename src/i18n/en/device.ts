@@ -25,7 +25,7 @@ export const device = {
     range: '{{lowest}} to {{highest}}',
     minuteAgo: '60 s ago',
     now: 'Now',
-    usedOfTotal: 'Used, of {{total}}',
+    usedOfTotal: 'Used of {{total}}',
     core: 'CPU {{index}}',
   },
   share: {

@@ -133,7 +133,7 @@ export const facts = {
     usableRam:
       'Below the advertised size: the hardware reserves some for itself.',
     usableStorage:
-      'Below the advertised size: Android takes some, and 1 GB here is 1,024 MB.',
+      'Below the advertised size: Android takes some, and 1\u00A0GB here is 1,024\u00A0MB.',
     health: 'A fault flag. “Good” says nothing about wear.',
     diagonal:
       'Approximate: worked out from the density that the maker reports.',

@@ -134,7 +134,7 @@ export const facts: typeof english = {
   note: {
     usableRam: '하드웨어가 일부를 예약하므로 표기 용량보다 작습니다.',
     usableStorage:
-      '시스템이 일부를 차지하고 1 GB를 1,024 MB로 계산하므로 표기 용량보다 작습니다.',
+      '시스템이 일부를 차지하고 1\u00A0GB를 1,024\u00A0MB로 계산하므로 표기 용량보다 작습니다.',
     health: '고장 여부 표시입니다. ‘양호’는 노화 정도와 무관합니다.',
     diagonal: '제조사가 보고한 밀도로 계산한 근삿값입니다.',
     luminance:
