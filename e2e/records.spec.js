@@ -1,0 +1,113 @@
+const { execFileSync } = require('node:child_process');
+const path = require('node:path');
+const { test, expect } = require('./fixtures');
+
+const named = (app, role, name) => app.getByRole(role, { name, exact: true });
+
+const exportAndRead = async (page, app) => {
+  const files = [];
+  for (const format of ['XLSX', 'CSV']) {
+    const download = page.waitForEvent('download', { timeout: 90_000 });
+    await named(app, 'button', `Export ${format}`).click();
+    files.push(test.info().outputPath(`export.${format.toLowerCase()}`));
+    await (await download).saveAs(files.at(-1));
+  }
+  const reader = [path.join(__dirname, 'readExports.py'), ...files];
+  return JSON.parse(
+    execFileSync(process.env.PYTHON ?? '/usr/bin/python3', reader, {
+      maxBuffer: 2 ** 28,
+    }),
+  );
+};
+
+const addLargestRecord = async (app, panel) => {
+  await panel.getByRole('button', { name: /200,000-sample/ }).click();
+  await named(app, 'tab', 'Records').click();
+  await expect(app.getByText(/200,000 samples/)).toBeVisible({
+    timeout: 60_000,
+  });
+  await expect(panel.getByLabel('Database size')).toHaveAttribute(
+    'aria-busy',
+    'false',
+  );
+};
+
+test.beforeEach(({ launch }) => launch());
+
+test('acceptance 1: a fresh install has no records', async ({ app }) => {
+  await named(app, 'tab', 'Records').click();
+  await expect(app.getByText('No saved measurements yet')).toBeVisible();
+});
+
+test('acceptance 10: two sensors export as two sheets, or one table', async ({
+  app,
+  page,
+}) => {
+  await named(app, 'tab', 'Sensors').click();
+  for (const title of ['Accelerometer', 'Gyroscope'])
+    await named(app, 'switch', `Add to targets: ${title}`).click();
+  await named(app, 'tab', 'Measure').click();
+  await named(app, 'button', 'Measure once').click();
+  await app.getByRole('textbox').fill('=측정/../"a"?#%');
+  await named(app, 'button', 'Save').click();
+  await named(app, 'tab', 'Records').click();
+  await app.getByRole('button', { name: /^=측정/ }).click();
+
+  const { sheets, header, table } = await exportAndRead(page, app);
+  expect(Object.keys(sheets)).toEqual(['Accelerometer', 'Gyroscope']);
+  expect(sheets.Accelerometer[0]).toEqual([
+    't_ms',
+    'x (m/s²)',
+    'y (m/s²)',
+    'z (m/s²)',
+  ]);
+  expect(header).toEqual(['record_id', 'sensor', 't_ms', 'v0', 'v1', 'v2']);
+  expect(table.Gyroscope).toEqual(sheets.Gyroscope.slice(1));
+});
+
+test('openpyxl finds all 200,000 samples in the workbook, equal to the CSV', async ({
+  app,
+  page,
+  panel,
+}) => {
+  test.slow();
+  await addLargestRecord(app, panel);
+  await app.getByText(/200,000 samples/).click();
+  const { sheets, table } = await exportAndRead(page, app);
+  const cells = rows =>
+    JSON.stringify(rows.map(row => row.filter(cell => cell !== null)));
+  expect(Object.values(sheets).map(rows => rows.length - 1)).toEqual(
+    Array(8).fill(25_000),
+  );
+  expect(
+    Object.keys(sheets).filter(
+      name => cells(sheets[name].slice(1)) !== cells(table[name]),
+    ),
+  ).toEqual([]);
+});
+
+test('acceptance 11: deleting a record shrinks the database', async ({
+  app,
+  panel,
+}) => {
+  await addLargestRecord(app, panel);
+  const bytes = async () =>
+    Number(
+      (await panel.getByLabel('Database size').innerText()).replace(/\D/g, ''),
+    );
+  await expect.poll(bytes).toBeGreaterThan(2_000_000);
+  await app.getByRole('button', { name: /^Actions for/ }).click();
+  await named(app, 'button', 'Delete').click();
+  await expect(app.getByText('Delete this record?')).toBeVisible();
+  await named(app, 'button', 'Delete').click();
+  await expect(app.getByText('No saved measurements yet')).toBeVisible();
+  await expect.poll(bytes).toBeLessThanOrEqual(65_536);
+});
+
+test('a full disk says "Export failed"', async ({ app, panel }) => {
+  await addLargestRecord(app, panel);
+  await app.getByText(/200,000 samples/).click();
+  await panel.getByLabel('Fill the disk').check();
+  await named(app, 'button', 'Export CSV').click();
+  await expect(app.getByText(/^Export failed/)).toBeVisible();
+});
