@@ -51,13 +51,11 @@ test('a dump opens, and another file is refused by name', async ({
 }) => {
   await launch();
   const open = (name, text) =>
-    panel
-      .getByLabel('Open a dump')
-      .setInputFiles({
-        name,
-        mimeType: 'application/json',
-        buffer: Buffer.from(text),
-      });
+    panel.getByLabel('Open a dump').setInputFiles({
+      name,
+      mimeType: 'application/json',
+      buffer: Buffer.from(text),
+    });
   await open('notes.json', 'hello');
   await expect(panel.getByRole('alert')).toContainText(
     'notes.json is not a phone dump',

@@ -23,9 +23,15 @@ const extensions = [
 const textScaling: Plugin = {
   name: 'text-scaling',
   enforce: 'pre',
-  resolveId: (source, importer) =>
-    source === 'react-native-web' && importer?.startsWith(APP_FOLDER)
-      ? here('web/reactNative.tsx')
+  transform: (code, id) =>
+    id.startsWith(APP_FOLDER)
+      ? {
+          code: code.replace(
+            /from ['"]react-native['"]/g,
+            "from '/web/reactNative.tsx'",
+          ),
+          map: null,
+        }
       : null,
 };
 

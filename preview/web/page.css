@@ -1,6 +1,5 @@
 :root {
   color-scheme: light dark;
-  overscroll-behavior-x: none;
   --phone-width: 100vw;
   --phone-height: 100dvh;
   --phone-top: 0px;
