@@ -1,4 +1,4 @@
-import { act, render, screen } from '@testing-library/react-native';
+import { act, render } from '@testing-library/react-native';
 import { AppRegistry, NativeModules } from 'react-native';
 import { SAMPLE_PHONES } from '../preview/phones/samples';
 import { press } from './fixtures/renderApp';

@@ -14,7 +14,7 @@ const exportAndRead = async (page, app) => {
   }
   const reader = [path.join(__dirname, 'readExports.py'), ...files];
   return JSON.parse(
-    execFileSync(process.env.PYTHON ?? '/usr/bin/python3', reader, {
+    execFileSync(process.env.OPENPYXL_PYTHON ?? '/usr/bin/python3', reader, {
       maxBuffer: 2 ** 28,
     }),
   );

@@ -69,7 +69,7 @@ const useStyles = sheetHook(({ colors }) => ({
     minHeight: 56,
     flexDirection: 'row',
     alignItems: 'center',
-    paddingHorizontal: gap.tiny,
+    padding: gap.tiny,
   },
   title: { flex: 1, marginHorizontal: gap.tiny },
   tabTitle: { marginLeft: gap.medium },

@@ -56,11 +56,7 @@ const CategoryDetail = ({
         <View style={styles.columns}>
           {columns.map((groups, column) => (
             <View key={column} style={styles.column}>
-              {column === 0 && (
-                <View>
-                  <Picture />
-                </View>
-              )}
+              {column === 0 && <Picture />}
               {groups.map(group => (
                 <Group key={group.id} title={t(`facts.group.${group.id}`)}>
                   <FieldCard>

@@ -61,7 +61,7 @@ const styles = StyleSheet.create({
     gap: gap.wide,
   },
   // A fixed basis, so that the gauge stays put when the state's wording changes.
-  figures: { flexGrow: 1, flexBasis: 108, gap: gap.medium },
+  figures: { flexGrow: 1, flexBasis: 150, gap: gap.medium },
 });
 
 export default BatteryPicture;
