@@ -29,6 +29,8 @@ const drag = async (plot, ...fingers) => {
         y: box.y + box.height / 2 + along(start.y, end.y),
       })),
     );
+    // A busy page merges the moves of one frame, and a gesture needs several.
+    await page.evaluate(() => new Promise(requestAnimationFrame));
   }
   await touch('touchEnd', []);
 };
@@ -46,7 +48,11 @@ test('a graph of the largest record pinches and pans, and lets the page scroll',
   await app.getByRole('tab', { name: 'Records' }).click();
   await app.getByRole('button', { name: /200,000/ }).click();
 
-  const plot = app.getByRole('img', { name: /graph from/ }).first();
+  const plots = app.getByRole('img', { name: /graph from/ });
+  const plot = plots.first();
+  await plot.waitFor();
+  // A trial click waits until the plot is laid out and has stopped moving.
+  await plot.click({ trial: true });
   await plot.evaluate(element => element.scrollIntoView({ block: 'center' }));
   await page.evaluate(() => scrollTo(0, 0));
   const whole = await spanOf(plot);

@@ -111,3 +111,35 @@ test('a full disk says "Export failed"', async ({ app, panel }) => {
   await named(app, 'button', 'Export CSV').click();
   await expect(app.getByText(/^Export failed/)).toBeVisible();
 });
+
+test('among 1,000 records, a rename outlives a reload and a selection is deleted', async ({
+  app,
+  page,
+  panel,
+}) => {
+  const add = panel.getByRole('button', { name: 'Add 1,000 records' });
+  await add.click();
+  await expect(add).toBeEnabled({ timeout: 90_000 });
+  await named(app, 'tab', 'Records').click();
+  const menus = app.getByRole('button', { name: /^Actions for/ });
+  await menus.first().click();
+  expect(await menus.count()).toBeLessThan(200);
+  await named(app, 'button', 'Rename').click();
+  await app.getByRole('textbox').fill("  계단'; DROP TABLE records  ");
+  await named(app, 'button', 'Save').click();
+  const renamed = app.getByText("계단'; DROP TABLE records", { exact: true });
+  await expect(renamed).toBeVisible();
+
+  await page.reload();
+  await named(app, 'tab', 'Records').click();
+  await expect(renamed).toBeVisible();
+  await named(app, 'button', 'Select records').click();
+  await app.getByRole('checkbox').nth(0).click();
+  await app.getByRole('checkbox').nth(1).click();
+  await named(app, 'button', 'Delete').click();
+  await expect(app.getByText('Delete 2 records?')).toBeVisible();
+  await named(app, 'button', 'Delete').last().click();
+  await expect(app.getByText('2 records deleted')).toBeVisible();
+  await expect(renamed).toHaveCount(0);
+  await expect(menus.first()).toBeVisible();
+});
