@@ -2,7 +2,7 @@ import isEqual from 'fast-deep-equal';
 import { translatorFor } from 'src/i18n';
 import type { Language } from 'src/types/preferences';
 import { FACTS } from './catalogue';
-import { androidVersionOf } from './facts/androidVersions';
+import { androidVersionOf } from 'src/utils/androidVersions';
 import type { Fact, FactId, Reason, Wording } from './facts/fact';
 import type { DeviceState } from './monitor';
 

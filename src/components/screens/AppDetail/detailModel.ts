@@ -1,5 +1,5 @@
 import type { Translate } from 'src/i18n';
-import { androidVersionOf } from 'src/services/apps/androidVersions';
+import { androidVersionOf } from 'src/utils/androidVersions';
 import { knownInstaller } from 'src/services/apps/installers';
 import { usageOf } from 'src/services/apps/usage';
 import type { InstalledApp, UsageReport } from 'src/types/apps';

@@ -5,7 +5,7 @@ import { DAY_MS, formatDuration, MINUTE_MS } from 'src/utils/format/duration';
 import { formatUtcOffset } from 'src/utils/format/hardware';
 import { formatPercent } from 'src/utils/format/numbers';
 import { distinct, textOf } from '../normalise/values';
-import { androidVersionOf } from './androidVersions';
+import { androidVersionOf } from 'src/utils/androidVersions';
 import { fact, field, verbatim, type FactGroup, type Wording } from './fact';
 
 const formatDay = (day: string, { forReport, language }: Wording): string =>
@@ -112,7 +112,8 @@ export const OS_FACTS: FactGroup[] = [
         'performanceClass',
         (level, { t }) => {
           if (level === 0) return t('facts.value.noneDeclared');
-          const version = androidVersionOf(level);
+          // Classes are API levels from Android 11 on; lower numbers name no version.
+          const version = level >= 30 && androidVersionOf(level);
           return version ? `${level} (Android ${version})` : String(level);
         },
         { minApi: 31 },
