@@ -12,6 +12,8 @@ export interface SqlHost {
 const MAX_PARAMS = 999;
 const CURSOR_WINDOW_BYTES = 2 * 1024 * 1024;
 const NO_PAGE_LIMIT = 0xfffffffe;
+/** The Records list redraws between tasks, so a bulk write takes few of them. */
+const BULK_STATEMENTS_PER_TASK = 1000;
 const TYPED_VERBS = ['INSERT', 'UPDATE', 'DELETE'];
 
 /** Outside those verbs the library binds every parameter as text. */
@@ -39,6 +41,7 @@ export const createSqlStandIn = (
 ) => {
   let opening: Promise<Database> | undefined;
   let savingLater = false;
+  let bulkStatements = 0;
   let inTransaction = false;
 
   const open = async (): Promise<Database> => {
@@ -63,7 +66,8 @@ export const createSqlStandIn = (
     execute: async <Row>(statement: string, params: SqlValue[] = []) => {
       const database = await (opening ??= open());
       const verb = /^\s*(\S*)/.exec(statement)![1]!.toUpperCase();
-      await host.crossBridge();
+      if (!savingLater || ++bulkStatements % BULK_STATEMENTS_PER_TASK === 0)
+        await host.crossBridge();
       if (['BEGIN', 'COMMIT', 'ROLLBACK'].includes(verb))
         inTransaction = verb === 'BEGIN';
 
