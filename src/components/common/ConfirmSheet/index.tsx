@@ -1,6 +1,5 @@
 import { useWording } from 'src/hooks/useWording';
 import Button from '../Button';
-import Notice from '../Notice';
 import Sheet from '../Sheet';
 import Typography from '../Typography';
 
@@ -12,8 +11,6 @@ interface Props {
   /** Called on Cancel and on any other way of closing the sheet. */
   onClose: () => void;
   busy?: boolean;
-  /** Why the last attempt failed. A toast would lie under the sheet. */
-  error?: string;
 }
 
 /** Asks before something that cannot be undone. It is open for as long as it is mounted. */
@@ -24,13 +21,11 @@ const ConfirmSheet = ({
   onConfirm,
   onClose,
   busy,
-  error,
 }: Props) => {
   const { t } = useWording();
   return (
     <Sheet title={title} onClose={onClose}>
       <Typography ink="soft">{message}</Typography>
-      {error ? <Notice hue="danger" text={error} /> : null}
       <Button
         kind="destructive"
         label={confirmLabel}
