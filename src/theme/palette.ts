@@ -153,5 +153,3 @@ export const buildPalette = (
     },
   };
 };
-
-export const swatchOf = (accent: Accent): string => ACCENT_RAMPS[accent].base;
